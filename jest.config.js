@@ -1,0 +1,52 @@
+const esModulePackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify',
+  '@?expo',
+  'nativewind',
+  '@noble',
+  '@scure',
+  'mrz',
+  'qr/',
+];
+
+const sharedOptions = {
+  testEnvironment: '<rootDir>/test/support/environment.js',
+  transformIgnorePatterns: [`/node_modules/(?!${esModulePackages.join('|')})`],
+  testPathIgnorePatterns: ['/node_modules/'],
+};
+
+// Jest runs CommonJS, so `import()` becomes `require()`.
+const babelPlugins = ['@babel/plugin-transform-dynamic-import'];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'logic',
+      testMatch: ['**/*.test.ts'],
+      transform: {
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          { configFile: false, presets: ['babel-preset-expo'], plugins: babelPlugins },
+        ],
+      },
+    },
+    {
+      ...sharedOptions,
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['**/*.test.tsx'],
+      testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+      transform: {
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          { caller: { name: 'metro', bundler: 'metro', platform: 'ios' }, plugins: babelPlugins },
+        ],
+      },
+      setupFilesAfterEnv: ['<rootDir>/test/support/setupApp.ts'],
+    },
+  ],
+};

@@ -1,0 +1,3 @@
+export function PrivacyGuard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { cover as english } from '../en/cover';
+
+export const cover: typeof english = {};

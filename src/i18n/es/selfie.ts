@@ -1,0 +1,3 @@
+import type { selfie as english } from '../en/selfie';
+
+export const selfie: typeof english = {};

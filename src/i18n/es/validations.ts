@@ -1,0 +1,3 @@
+import type { validations as english } from '../en/validations';
+
+export const validations: typeof english = {};

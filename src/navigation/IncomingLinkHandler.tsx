@@ -1,0 +1,3 @@
+export function IncomingLinkHandler(): null {
+  return null;
+}

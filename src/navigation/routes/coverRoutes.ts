@@ -1,0 +1,5 @@
+import type { ScreenMap } from '../screenMap';
+
+export type CoverParamList = {};
+
+export const coverScreens: ScreenMap<CoverParamList> = {};

@@ -1,0 +1,5 @@
+import type { ScreenMap } from '../screenMap';
+
+export type LogParamList = {};
+
+export const logScreens: ScreenMap<LogParamList> = {};

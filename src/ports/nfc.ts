@@ -1,0 +1,1 @@
+export type NfcAvailability = 'ready' | 'disabled' | 'unsupported';

@@ -1,0 +1,5 @@
+export interface ScreenProtection {
+  /** Blocks screenshots and recordings until `allowCapture` is called with every `key` in use. */
+  blockCapture(key: string): Promise<void>;
+  allowCapture(key: string): Promise<void>;
+}

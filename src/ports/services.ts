@@ -1,0 +1,54 @@
+import type { TrustStore } from '../services/trust/trustStore';
+import type { ValidationLog } from '../services/validations/validationLog';
+import type { CallbackClient } from './callbackClient';
+import type { Camera } from './camera';
+import type { ChipReader } from './chipReader';
+import type { Clipboard } from './clipboard';
+import type { Clock } from './clock';
+import type { Device } from './device';
+import type { DeviceAuthenticator } from './deviceAuthenticator';
+import type { FaceMatcher } from './faceMatcher';
+import type { Feedback } from './feedback';
+import type { Fonts } from './fonts';
+import type { Lifecycle } from './lifecycle';
+import type { Links } from './links';
+import type { MrzScanner } from './mrzScanner';
+import type { Network } from './network';
+import type { PdfPrinter } from './pdfPrinter';
+import type { PhotoPicker } from './photoPicker';
+import type { RandomBytes } from './random';
+import type { ScreenProtection } from './screenProtection';
+import type { SecureStorage } from './secureStorage';
+import type { ShareSheet } from './shareSheet';
+import type { SkiaApi } from './skia';
+import type { TemporaryFiles } from './temporaryFiles';
+import type { TextDetector } from './textDetector';
+
+/** Everything that an entry point passes to `<App>`. */
+export interface Services {
+  callbackClient: CallbackClient;
+  camera: Camera;
+  chipReader: ChipReader;
+  clipboard: Clipboard;
+  clock: Clock;
+  device: Device;
+  deviceAuthenticator: DeviceAuthenticator;
+  faceMatcher: FaceMatcher;
+  feedback: Feedback;
+  fonts: Fonts;
+  lifecycle: Lifecycle;
+  links: Links;
+  mrzScanner: MrzScanner;
+  network: Network;
+  pdfPrinter: PdfPrinter;
+  photoPicker: PhotoPicker;
+  randomBytes: RandomBytes;
+  screenProtection: ScreenProtection;
+  secureStorage: SecureStorage;
+  shareSheet: ShareSheet;
+  skia: SkiaApi;
+  temporaryFiles: TemporaryFiles;
+  textDetector: TextDetector;
+  trustStore: TrustStore;
+  validationLog: ValidationLog;
+}

@@ -1,0 +1,3 @@
+export function ValidationsScreen(): null {
+  return null;
+}

@@ -1,0 +1,37 @@
+import type * as Ort from 'onnxruntime-common';
+
+import type { InferenceRuntime, ModelName, Tensor } from '../../ports/inference';
+
+/** The part of the API that ONNX Runtime's React Native, web and Node packages share. */
+export type OnnxRuntime = Pick<typeof Ort, 'InferenceSession' | 'Tensor'>;
+
+export function createInferenceRuntime(
+  onnxRuntime: OnnxRuntime,
+  getModelUri: (model: ModelName) => Promise<string>,
+): InferenceRuntime {
+  const sessions = new Map<ModelName, Promise<Ort.InferenceSession>>();
+
+  function getSession(model: ModelName): Promise<Ort.InferenceSession> {
+    let session = sessions.get(model);
+    if (!session) {
+      session = getModelUri(model).then((uri) => onnxRuntime.InferenceSession.create(uri));
+      sessions.set(model, session);
+      session.catch(() => sessions.delete(model));
+    }
+    return session;
+  }
+
+  function toOnnxTensor({ data, dims }: Tensor): Ort.Tensor {
+    return data instanceof Float32Array
+      ? new onnxRuntime.Tensor('float32', data, dims)
+      : new onnxRuntime.Tensor('uint8', data, dims);
+  }
+
+  return {
+    async runModel(model, inputs) {
+      const session = await getSession(model);
+      const feeds = Object.entries(inputs).map(([name, tensor]) => [name, toOnnxTensor(tensor)]);
+      return (await session.run(Object.fromEntries(feeds))) as Record<string, Tensor>;
+    },
+  };
+}
