@@ -1,5 +1,10 @@
 import type { ScreenMap } from '../screenMap';
 
-export type ChipParamList = {};
+export type ChipParamList = {
+  ChipKey: undefined;
+  MrzScan: undefined;
+  ChipScan: undefined;
+  ChipResult: undefined;
+};
 
-export const chipScreens: ScreenMap<ChipParamList> = {};
+export const chipScreens = {} as ScreenMap<ChipParamList>;
