@@ -1,5 +1,10 @@
+import { ValidationDetailScreen } from '../../screens/validations/ValidationDetailScreen';
 import type { ScreenMap } from '../screenMap';
 
-export type LogParamList = {};
+export type LogParamList = {
+  ValidationDetail: { id: string };
+};
 
-export const logScreens: ScreenMap<LogParamList> = {};
+export const logScreens: ScreenMap<LogParamList> = {
+  ValidationDetail: ValidationDetailScreen,
+};

@@ -6,8 +6,12 @@ import {
   documentKinds,
   passiveAuthVerdicts,
 } from '../document/inspectedDocument';
+import { LOCATOR_PATTERN } from './locator';
 
 export const VALIDATION_SCHEMA_VERSION = 1;
+
+export const validationTypes = ['verify', 'read', 'cover'] as const;
+export type ValidationType = (typeof validationTypes)[number];
 
 const failureReasonSchema = z.enum([
   'tampered',
@@ -29,8 +33,8 @@ export const validationSchema = z.object({
   schemaVersion: z.literal(VALIDATION_SCHEMA_VERSION),
   id: z.uuid(),
   /** 10 characters, without the hyphen. */
-  locator: z.string().regex(/^[2-9A-HJ-NP-Z]{10}$/),
-  type: z.enum(['verify', 'read', 'cover']),
+  locator: z.string().regex(LOCATOR_PATTERN),
+  type: z.enum(validationTypes),
   createdAt: z.iso.datetime(),
   status: z.enum(['pending', 'completed', 'refused', 'failed', 'expired']),
   /** Present while `status` is `pending`. */

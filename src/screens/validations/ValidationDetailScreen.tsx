@@ -1,0 +1,3 @@
+export function ValidationDetailScreen(): null {
+  return null;
+}
