@@ -61,3 +61,8 @@ export function readOid(tlv: Tlv | undefined): string {
   const firstArc = Math.min(Math.floor(arcs[0] / 40), 2);
   return [firstArc, arcs[0] - firstArc * 40, ...arcs.slice(1)].join('.');
 }
+
+/** Decodes one character per byte, so that no byte sequence is invalid. */
+export function readLatin1(bytes: Uint8Array): string {
+  return Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
+}

@@ -1,4 +1,5 @@
 import type { ChipRead } from '../../emrtd/chipRead';
+import type { AdditionalDetails } from '../../emrtd/lds/dg11';
 import type { MrzFields } from '../../emrtd/lds/mrzFields';
 
 export const documentKinds = ['national_id', 'passport', 'other'] as const;
@@ -22,18 +23,12 @@ export interface DocumentChecks {
   areHashesValid: boolean;
 }
 
-/** Values from DG11, present only when its hash matches the security object. */
-export interface AdditionalDetails {
-  /** As stored: `SURNAME<<GIVEN<NAMES`, possibly with national characters. */
-  fullName?: string;
-  /** YYYYMMDD. */
-  fullBirthDate?: string;
-}
-
 /** A chip read after verification. Held in memory only. */
 export interface InspectedDocument {
   chipRead: ChipRead;
+  /** Every field is empty if DG1 was altered beyond parsing; `passiveAuth` is then `tampered`. */
   mrz: MrzFields;
+  /** Empty unless DG11 was read and its hash matches the security object. */
   additionalDetails: AdditionalDetails;
   kind: DocumentKind;
   /** ISO 3166 alpha-3 where one exists, otherwise the Doc 9303 code. */

@@ -1,0 +1,3 @@
+import type { VectorRunner } from './vectorRunner';
+
+export const protocolRunners: VectorRunner[] = [];
