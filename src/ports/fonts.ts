@@ -1,1 +1,4 @@
-export interface Fonts {}
+export interface Fonts {
+  /** Reads Inter SemiBold as a TrueType file. */
+  loadWatermarkFont(): Promise<Uint8Array>;
+}

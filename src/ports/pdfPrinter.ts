@@ -1,1 +1,6 @@
-export interface PdfPrinter {}
+import type { Size } from '../services/imaging/geometry';
+
+export interface PdfPrinter {
+  /** `pageSize` is in points. The PDF has the platform's metadata. No file remains on disk. */
+  printHtml(html: string, pageSize: Size): Promise<Uint8Array>;
+}

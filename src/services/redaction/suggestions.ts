@@ -1,0 +1,64 @@
+import type { Suggestion } from '../../ports/textDetector';
+import { getIntersectionArea, type Box } from '../imaging/geometry';
+import type { Crop } from './crop';
+import { countFreeRegions, getNextRegionId, type Edits } from './edits';
+import { isHiddenByPreset } from './presets';
+import { isNamedField, mapBoxToPhoto, placeRegions, type Region, type SideName } from './region';
+import { findVisibleRepeats } from './repeats';
+
+/** Plain text never uses up the last regions of a side, so that the holder can still draw. */
+const RESERVED_REGION_COUNT = 20;
+
+/**
+ * Adds the suggestions for one page, hiding the preset's fields and the repeats of hidden values.
+ * They replace the side's visible suggestions; hidden and drawn regions always stay.
+ */
+export function addSuggestions(
+  edits: Edits,
+  sideName: SideName,
+  crop: Crop,
+  suggestions: readonly Suggestion[],
+): Edits {
+  const kept = edits.regions.filter(
+    (region) => region.sideName !== sideName || region.isHidden || region.label === 'drawn',
+  );
+  const firstId = getNextRegionId(edits.regions);
+  const added = selectSuggestions(kept, sideName, crop, suggestions).map(
+    ({ box, ...description }, index): Region => ({
+      ...description,
+      id: firstId + index,
+      sideName,
+      quad: mapBoxToPhoto(box, crop),
+      isHidden:
+        isNamedField(description.label) && isHiddenByPreset(edits.presetName, description.label),
+    }),
+  );
+  const hidden = [...kept, ...added].filter((region) => region.isHidden);
+  const repeats = new Set(findVisibleRepeats(added, hidden));
+  const settled = added.map((region) =>
+    repeats.has(region) ? { ...region, isHidden: true } : region,
+  );
+  return { ...edits, regions: [...kept, ...settled] };
+}
+
+/** The suggestions that are new to the side and fit its limit, named fields first. */
+function selectSuggestions(
+  kept: readonly Region[],
+  sideName: SideName,
+  crop: Crop,
+  suggestions: readonly Suggestion[],
+): Suggestion[] {
+  const placed = placeRegions(kept, sideName, crop);
+  const unseen = suggestions.filter(
+    ({ label, box }) =>
+      !placed.some((region) => region.label === label && isContained(box, region.box)),
+  );
+  const fields = unseen.filter(({ label }) => isNamedField(label));
+  const freeCount = countFreeRegions(kept, sideName) - fields.length - RESERVED_REGION_COUNT;
+  const plainText = unseen.filter(({ label }) => !isNamedField(label));
+  return [...fields, ...plainText.slice(0, Math.max(0, freeCount))];
+}
+
+function isContained(inner: Box, outer: Box): boolean {
+  return getIntersectionArea(inner, outer) >= inner.width * inner.height - 1;
+}
