@@ -16,6 +16,7 @@ export interface LogScenario extends StorageFaults {
   promptMessages: string[];
   /** Screen capture is blocked while this is not empty. */
   captureBlockKeys: string[];
+  isAppSwitcherHidden: boolean;
 }
 
 export interface LogStandIns {
@@ -31,6 +32,8 @@ export interface LogStandIns {
   >;
 }
 
+type LogContext = Pick<StandInContext, 'disk' | 'clock' | 'randomBytes' | 'hasLatency'>;
+
 function createScreenProtectionStandIn(scenario: StoreApi<LogScenario>): ScreenProtection {
   function listOtherKeys(key: string): string[] {
     return scenario.getState().captureBlockKeys.filter((other) => other !== key);
@@ -40,10 +43,11 @@ function createScreenProtectionStandIn(scenario: StoreApi<LogScenario>): ScreenP
     blockCapture: async (key) =>
       scenario.setState({ captureBlockKeys: [...listOtherKeys(key), key] }),
     allowCapture: async (key) => scenario.setState({ captureBlockKeys: listOtherKeys(key) }),
+    setAppSwitcherHidden: async (isAppSwitcherHidden) => scenario.setState({ isAppSwitcherHidden }),
   };
 }
 
-export function createLogStandIns(context: StandInContext): LogStandIns {
+export function createLogStandIns(context: LogContext): LogStandIns {
   const { disk, clock, randomBytes, hasLatency } = context;
   const scenario = createStore<LogScenario>(() => ({
     isKeystoreFailing: false,
@@ -52,6 +56,7 @@ export function createLogStandIns(context: StandInContext): LogStandIns {
     authenticationOutcome: 'succeeded',
     promptMessages: [],
     captureBlockKeys: [],
+    isAppSwitcherHidden: false,
   }));
   const secureStorage = createSecureStorageStandIn(disk, scenario.getState);
   const files = getFiles(disk);

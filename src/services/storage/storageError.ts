@@ -13,3 +13,10 @@ export class StorageError extends Error {
     this.name = 'StorageError';
   }
 }
+
+/** `file_error` is any failure to read or write the store's file. */
+export type LogFailure = StorageFailure | 'file_error';
+
+export function getLogFailure(error: unknown): LogFailure {
+  return error instanceof StorageError ? error.failure : 'file_error';
+}

@@ -19,10 +19,10 @@ export function formatLocator(locator: string): string {
   return `${locator.slice(0, GROUP_LENGTH)}-${locator.slice(GROUP_LENGTH)}`;
 }
 
-/** Converts typed or pasted text to the stored form: upper case, letters and digits only. */
+/** White space, zero-width characters, and the dashes that keyboards substitute for a hyphen. */
+const SEPARATOR_PATTERN = /[\s\u200b-\u2015\u2212-]/g;
+
+/** Converts typed or pasted text to the stored form: upper case, without separators. */
 export function normaliseLocator(text: string): string {
-  return text
-    .normalize('NFKC')
-    .toUpperCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
+  return text.toUpperCase().replace(SEPARATOR_PATTERN, '');
 }
