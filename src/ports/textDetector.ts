@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import type { DocumentKind } from '../services/document/inspectedDocument';
 import type { Box } from '../services/imaging/geometry';
-import type { DocumentKind } from '../services/validations/validation';
 
 export type FieldLabel =
   | 'photo'
