@@ -1,16 +1,97 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type {
+  FaceMatcher,
+  FramingProblem,
+  SelfieAttempt,
+  SelfieProgress,
+} from '../../src/ports/faceMatcher';
 import type { Services } from '../../src/ports/services';
+import { createSelfieAttempt } from '../../src/services/face/createSelfieAttempt';
+import type { FrameObservation } from '../../src/services/face/observeFrame';
 import type { StandInContext } from './standInContext';
 
-export interface FaceScenario {}
+/** Who, or what, the front camera sees. A `still_photo` shows the holder and never blinks. */
+export type SelfieSubject = 'holder' | 'other_person' | 'still_photo' | FramingProblem;
+
+export interface FaceScenario {
+  subject: SelfieSubject;
+  /** What `enrollPortrait` does: `pending` waits until another value is chosen. */
+  enrollment: 'succeeds' | 'pending' | 'no_face' | 'model_failure';
+  /** The stage at which the subject and the attempt's clock stop, so that it can be inspected. */
+  pausedStage: 'none' | 'hold_still' | 'close_eyes' | 'open_eyes';
+}
 
 export interface FaceStandIns {
   scenario: StoreApi<FaceScenario>;
   services: Pick<Services, 'faceMatcher'>;
 }
 
-export function createFaceStandIns(_context: StandInContext): FaceStandIns {
-  const scenario = createStore<FaceScenario>(() => ({}));
-  return { scenario, services: {} as FaceStandIns['services'] };
+const OPEN_EYE_ASPECT_RATIO = 0.34;
+const CLOSED_EYE_ASPECT_RATIO = 0.12;
+const PORTRAIT_EMBEDDING = [1, 0];
+const HOLDER_EMBEDDING = [0.8, 0.6];
+const OTHER_PERSON_EMBEDDING = [0.28, -0.96];
+const FRAME_INTERVAL_MS = 1000;
+
+function observeSubject(subject: SelfieSubject, areEyesClosed: boolean): FrameObservation {
+  const eyeAspectRatio = areEyesClosed ? CLOSED_EYE_ASPECT_RATIO : OPEN_EYE_ASPECT_RATIO;
+  switch (subject) {
+    case 'holder':
+      return { embedding: HOLDER_EMBEDDING, eyeAspectRatio };
+    case 'other_person':
+      return { embedding: OTHER_PERSON_EMBEDDING, eyeAspectRatio };
+    case 'still_photo':
+      return { embedding: HOLDER_EMBEDDING, eyeAspectRatio: OPEN_EYE_ASPECT_RATIO };
+    default:
+      return { problem: subject };
+  }
+}
+
+/** Replaces the models with scripted observations; the blink challenge and scoring are the app's. */
+export function createFaceStandIns({ randomBytes, hasLatency }: StandInContext): FaceStandIns {
+  const scenario = createStore<FaceScenario>(() => ({
+    subject: 'holder',
+    enrollment: 'succeeds',
+    pausedStage: 'none',
+  }));
+
+  function waitWhile(isPaused: (state: FaceScenario) => boolean): Promise<void> {
+    return new Promise((resolve) => {
+      if (!isPaused(scenario.getState())) return resolve();
+      const unsubscribe = scenario.subscribe((state) => {
+        if (isPaused(state)) return;
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
+  function startAttempt(): SelfieAttempt {
+    let elapsedMs = 0;
+
+    async function observe(
+      _frame: Uint8Array,
+      stage: SelfieProgress['stage'],
+    ): Promise<FrameObservation> {
+      if (hasLatency) await new Promise((resolve) => setTimeout(resolve, FRAME_INTERVAL_MS / 2));
+      await waitWhile(({ pausedStage }) => pausedStage === stage);
+      elapsedMs += FRAME_INTERVAL_MS;
+      return observeSubject(scenario.getState().subject, stage === 'close_eyes');
+    }
+
+    const clock = { getNow: () => new Date(elapsedMs) };
+    return createSelfieAttempt({ portrait: PORTRAIT_EMBEDDING, observe, clock, randomBytes });
+  }
+
+  const faceMatcher: FaceMatcher = {
+    async enrollPortrait() {
+      await waitWhile(({ enrollment }) => enrollment === 'pending');
+      const { enrollment } = scenario.getState();
+      if (enrollment === 'model_failure') throw new Error('Scripted failure to load a model');
+      return enrollment === 'no_face' ? undefined : { startAttempt };
+    },
+  };
+
+  return { scenario, services: { faceMatcher } };
 }
