@@ -21,7 +21,9 @@ export function createInferenceRuntime(
     return session;
   }
 
-  function toOnnxTensor({ data, dims }: Tensor): Ort.Tensor {
+  function toOnnxTensor({ data: view, dims }: Tensor): Ort.Tensor {
+    // The React Native binding reads from the start of the buffer and ignores `byteOffset`.
+    const data = view.byteOffset === 0 ? view : view.slice();
     return data instanceof Float32Array
       ? new onnxRuntime.Tensor('float32', data, dims)
       : new onnxRuntime.Tensor('uint8', data, dims);
