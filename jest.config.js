@@ -7,6 +7,7 @@ const esModulePackages = [
   'nativewind',
   '@noble',
   '@scure',
+  'image-dimensions',
   'mrz',
   'qr/',
 ];

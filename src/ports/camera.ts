@@ -7,7 +7,7 @@ export type CameraPermission = 'undetermined' | 'granted' | 'denied' | 'blocked'
 export type CameraSubject = 'document' | 'mrz' | 'qr' | 'face';
 
 export interface CameraHandle {
-  /** Returns an encoded still of the whole sensor frame. No file remains on disk. */
+  /** Returns an encoded still of at least the previewed area. No file remains on disk. */
   captureImage(): Promise<Uint8Array>;
 }
 

@@ -1,0 +1,26 @@
+import Constants from 'expo-constants';
+import { DeviceType, deviceType } from 'expo-device';
+import { openSettings } from 'expo-linking';
+import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
+import { z } from 'zod';
+
+import type { Device, DeviceInfo } from '../ports/device';
+
+/** The part of the embedded app config that app.config.ts writes for this adapter. */
+const appConfigSchema = z.object({
+  version: z.string(),
+  extra: z.object({ buildDate: z.iso.datetime() }),
+});
+
+export function createExpoDevice(): Device {
+  const { version, extra } = appConfigSchema.parse(Constants.expoConfig);
+  const info: DeviceInfo = {
+    platform: Platform.OS === 'ios' ? 'ios' : 'android',
+    isTablet: deviceType === DeviceType.TABLET,
+    languageTags: getLocales().map((locale) => locale.languageTag),
+    appVersion: version,
+    buildDate: new Date(extra.buildDate),
+  };
+  return { getInfo: () => info, openAppSettings: openSettings };
+}

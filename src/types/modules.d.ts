@@ -1,0 +1,6 @@
+declare module '*.css';
+
+declare module 'nativewind/preset' {
+  const preset: Partial<import('tailwindcss').Config>;
+  export default preset;
+}
