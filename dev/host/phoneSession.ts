@@ -1,0 +1,5 @@
+import type { DevSession } from '../DevApp';
+
+export function startPhoneSession(): DevSession {
+  throw new Error('pending');
+}

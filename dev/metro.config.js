@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('../scripts/support/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);
