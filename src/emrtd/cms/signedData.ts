@@ -37,6 +37,8 @@ export interface SignerInfo {
 /** CMS SignedData (RFC 5652 §5), not yet verified. */
 export interface SignedData {
   contentType: string;
+  /** The signed content type attribute must be one of these too. */
+  acceptedContentTypes: readonly string[];
   content: Uint8Array;
   certificates: Certificate[];
   /** The first signer; Doc 9303-10 §4.6.2.2 recommends a single one. */
@@ -55,6 +57,7 @@ export function readSignedData(
   const certificates = findTlv(otherFields, cmsTags.certificates);
   return {
     contentType: expectContentType(contentType, acceptedContentTypes),
+    acceptedContentTypes,
     content: readOctetString(readExplicitContent(content)),
     certificates: certificates
       ? readChildren(certificates, cmsTags.certificates).map(readCertificate)

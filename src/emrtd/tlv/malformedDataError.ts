@@ -5,3 +5,13 @@ export class MalformedDataError extends Error {
     this.name = 'MalformedDataError';
   }
 }
+
+/** Returns the result of `parse`, or `undefined` if it throws a `MalformedDataError`. */
+export function parseIfWellFormed<Result>(parse: () => Result): Result | undefined {
+  try {
+    return parse();
+  } catch (error) {
+    if (error instanceof MalformedDataError) return undefined;
+    throw error;
+  }
+}

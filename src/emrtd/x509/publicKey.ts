@@ -1,9 +1,9 @@
-import type { WeierstrassPoint } from '@noble/curves/abstract/weierstrass.js';
 import { bytesToNumberBE } from '@noble/curves/utils.js';
 
 import type { CurveParameters } from '../../crypto/curveParameters';
 import { findCurveByOid, resolveExplicitCurve, type Curve } from '../../crypto/curves';
 import type { DhParameters } from '../../crypto/dhParameters';
+import type { EcPublicKey } from '../../crypto/ecdsa';
 import type { RsaPublicKey } from '../../crypto/rsa';
 import { MalformedDataError } from '../tlv/malformedDataError';
 import {
@@ -36,7 +36,7 @@ const MAX_RSA_EXPONENT_BIT_COUNT = 256;
 
 export type PublicKey =
   | ({ kind: 'rsa' } & RsaPublicKey)
-  | { kind: 'ec'; curve: Curve; point: WeierstrassPoint<bigint> }
+  | ({ kind: 'ec' } & EcPublicKey)
   | { kind: 'dh'; parameters: DhParameters; publicValue: bigint }
   /** Domain parameters named by their identifier in Doc 9303-11 §9.5.1, as in EF.CardSecurity. */
   | { kind: 'standardized'; parameterId: number; encodedKey: Uint8Array };

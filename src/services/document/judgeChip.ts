@@ -1,0 +1,81 @@
+import { equalBytes } from '@noble/curves/utils.js';
+
+import { verifyActiveAuthentication } from '../../emrtd/active-auth/verifyActiveAuthentication';
+import type { ChipRead } from '../../emrtd/chipRead';
+import { getSignerCertificate } from '../../emrtd/cms/signedData';
+import { verifySignedData } from '../../emrtd/cms/verifySignedData';
+import { parseCardSecurity } from '../../emrtd/lds/cardSecurity';
+import {
+  listChipAuthenticationKeys,
+  parseDg14,
+  type SecurityInfo,
+} from '../../emrtd/lds/securityInfos';
+import { isCardAccessConsistent } from '../../emrtd/passive-auth/cardAccessConsistency';
+import { isTrustedDocumentSigner } from '../../emrtd/passive-auth/trustAnchor';
+import type { AuthenticatedFiles } from './authenticateFiles';
+import type { ChipAuthenticity } from './inspectedDocument';
+
+/** A proof counts only if the key behind it is signed, so an altered key file fails the check. */
+export function judgeCloneCheck(chipRead: ChipRead, files: AuthenticatedFiles): ChipAuthenticity {
+  const { cloneCheck, dataGroups } = chipRead;
+  if (files.alteredDataGroups.some((number) => number === 14 || number === 15)) return 'failed';
+
+  const dg14 = dataGroups.get(14);
+  const dg15 = dataGroups.get(15);
+  switch (cloneCheck.method) {
+    case 'none':
+      return listsCloneCheck(files, dg14) ? 'incomplete' : 'not_supported';
+    case 'incomplete':
+      return 'incomplete';
+    case 'active_authentication':
+      if (!dg15) return 'incomplete';
+      return verifyActiveAuthentication({ ...cloneCheck, dg14, dg15 }).isValid
+        ? 'passed'
+        : 'failed';
+    case 'chip_authentication':
+    case 'pace_cam': {
+      if (!cloneCheck.isProofValid) return 'failed';
+      const cardSecurity = getCardSecurity(chipRead);
+      if (cardSecurity) return judgeCardSecurity(cardSecurity, files);
+      return dg14 ? 'passed' : 'incomplete';
+    }
+  }
+}
+
+/** Whether the unsigned EF.CardAccess agrees with DG14 and EF.CardSecurity, where those were read. */
+export function matchesSignedSecurityInfos(chipRead: ChipRead): boolean {
+  const { cardAccess, dataGroups } = chipRead;
+  const dg14 = dataGroups.get(14);
+  const cardSecurity = getCardSecurity(chipRead);
+  const signedInfos: SecurityInfo[] = [
+    ...(dg14 ? parseDg14(dg14) : []),
+    ...(cardSecurity ? parseCardSecurity(cardSecurity).securityInfos : []),
+  ];
+  return !cardAccess || isCardAccessConsistent(cardAccess, signedInfos);
+}
+
+function getCardSecurity({ cloneCheck }: ChipRead): Uint8Array | undefined {
+  return cloneCheck.method === 'pace_cam' ? cloneCheck.cardSecurity : undefined;
+}
+
+/** A copy can hide DG14 or DG15, but it cannot take them out of the signed file list. */
+function listsCloneCheck(files: AuthenticatedFiles, dg14: Uint8Array | undefined): boolean {
+  const { dataGroupHashes } = files.securityObject;
+  const mayHaveKeyInDg14 = dg14
+    ? listChipAuthenticationKeys(parseDg14(dg14)).length > 0
+    : dataGroupHashes.has(14);
+  return mayHaveKeyInDg14 || dataGroupHashes.has(15);
+}
+
+/** Anyone can sign an EF.CardSecurity, so its signer must be the document's or a trusted one. */
+function judgeCardSecurity(file: Uint8Array, files: AuthenticatedFiles): ChipAuthenticity {
+  const { signedData } = parseCardSecurity(file);
+  if (!verifySignedData(signedData)) return 'failed';
+
+  const signer = getSignerCertificate(signedData);
+  const documentSigner = getSignerCertificate(files.securityObject.signedData);
+  const isSignerAccepted =
+    equalBytes(signer.encoded, documentSigner.encoded) ||
+    isTrustedDocumentSigner(signer, files.anchors);
+  return isSignerAccepted ? 'passed' : 'incomplete';
+}
