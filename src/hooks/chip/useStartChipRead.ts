@@ -1,4 +1,12 @@
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useChipStore } from '../useStores';
+
 /** Returns the handler of Home's "Read my chip". */
 export function useStartChipRead(): () => void {
-  return () => {};
+  const navigation = useAppNavigation();
+  const startJob = useChipStore((state) => state.startJob);
+  return () => {
+    startJob({ purpose: 'read' });
+    navigation.navigate('ChipKey');
+  };
 }

@@ -1,4 +1,5 @@
-export type KeyDocumentType = 'national_id' | 'passport';
+export const keyDocumentTypes = ['national_id', 'passport'] as const;
+export type KeyDocumentType = (typeof keyDocumentTypes)[number];
 
 export type DocumentNumberProblem =
   | 'number_required'

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { createScannedForm, emptyKeyForm, parseKeyForm } from './keyForm';
 
-const today = new Date(2027, 0, 10, 12);
+const today = '2027-01-10';
 const passportForm = {
   ...emptyKeyForm,
   documentType: 'passport',

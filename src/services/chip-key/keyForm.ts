@@ -1,5 +1,6 @@
 import { homeCountry } from '../../config/homeCountry';
 import type { ChipKey, MrzKey } from '../../emrtd/chipRead';
+import type { CalendarDate } from '../document/mrzDates';
 import {
   findDocumentNumberProblem,
   normalizeDocumentNumber,
@@ -50,6 +51,10 @@ export function getKeyKind(form: Pick<KeyForm, 'documentType' | 'idCardKeyKind'>
   return form.documentType === 'passport' ? 'mrz' : form.idCardKeyKind;
 }
 
+export function hasEnteredText({ can, documentNumber, birthDate, expiryDate }: KeyForm): boolean {
+  return [can, documentNumber, birthDate, expiryDate].some((text) => text.trim() !== '');
+}
+
 /** Keeps only the digits of `text`. */
 export function normalizeCan(text: string): string {
   return text.normalize('NFKC').replace(/\D/g, '');
@@ -62,7 +67,7 @@ function parseCanKey(form: KeyForm): KeyFormResult {
     : { status: 'invalid', problems: { can: 'can_length' } };
 }
 
-function parseMrzKey(form: KeyForm, today: Date): KeyFormResult {
+function parseMrzKey(form: KeyForm, today: CalendarDate): KeyFormResult {
   const documentNumber = normalizeDocumentNumber(form.documentNumber);
   const birth = readTypedDate(form.birthDate, 'birth', today);
   const expiry = readTypedDate(form.expiryDate, 'expiry', today);
@@ -88,21 +93,21 @@ function parseMrzKey(form: KeyForm, today: Date): KeyFormResult {
 }
 
 /** Returns the chip key that the visible fields of `form` give, or the problem of each field. */
-export function parseKeyForm(form: KeyForm, today: Date): KeyFormResult {
+export function parseKeyForm(form: KeyForm, today: CalendarDate): KeyFormResult {
   return getKeyKind(form) === 'can' ? parseCanKey(form) : parseMrzKey(form, today);
 }
 
-function formatKeyDate(keyDate: string, role: DateRole, today: Date): string {
-  const reading = readTypedDate(keyDate, role, today);
-  const isSameDate = reading.status === 'valid' && encodeKeyDate(reading.date) === keyDate;
-  return isSameDate ? formatTypedDate(reading.date) : keyDate;
+function formatKeyDate(keyDate: string, role: DateRole, today: CalendarDate): string {
+  const dayFirstText = [keyDate.slice(4), keyDate.slice(2, 4), keyDate.slice(0, 2)].join(' ');
+  const reading = readTypedDate(dayFirstText, role, today);
+  return reading.status === 'valid' ? formatTypedDate(reading.date) : dayFirstText;
 }
 
 /** Returns the editable form of a key that was read from a machine-readable zone. */
 export function createScannedForm(
   key: MrzKey,
   documentType: KeyDocumentType,
-  today: Date,
+  today: CalendarDate,
 ): KeyForm {
   return {
     ...emptyKeyForm,

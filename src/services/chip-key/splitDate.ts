@@ -24,15 +24,14 @@ function splitCompactDate(text: string): DateParts[] {
   return [
     { year: text.slice(0, yearLength), month: text.slice(-4, -2), day: text.slice(-2) },
     { day: text.slice(0, 2), month: text.slice(2, 4), year: text.slice(4) },
-  ];
+  ].filter(({ month, day }) => month !== '00' && day !== '00');
 }
 
 function orderParts(first: string, month: string, last: string): DateParts[] {
   const isYearFirst = first.length === 4 || (Number(first) > 31 && last.length <= 2);
   const [year, day] = isYearFirst ? [first, last] : [last, first];
   if (day.length > 2 || month.length > 3 || ![2, 4].includes(year.length)) return [];
-  // Some issuers print 00 for an unknown day or month.
-  return [{ year, month: month === '00' ? '<<' : month, day: day === '00' ? '<<' : day }];
+  return [{ year, month, day }];
 }
 
 /**

@@ -1,3 +1,4 @@
+import { resolveBirthDate, resolveExpiryDate, type CalendarDate } from '../document/mrzDates';
 import { splitDate, type DateParts } from './splitDate';
 
 export type DateRole = 'birth' | 'expiry';
@@ -5,7 +6,7 @@ export type DateRole = 'birth' | 'expiry';
 export type DateProblem =
   'date_required' | 'date_unreadable' | 'date_impossible' | 'birth_in_future' | 'expiry_partial';
 
-/** A part that the document leaves unknown is `undefined`. `month` is 1 to 12. */
+/** `month` is 1 to 12. An unknown part is `undefined`, or 0 where the issuer prints `00`. */
 export interface TypedDate {
   year?: number;
   month?: number;
@@ -19,38 +20,43 @@ export type DateReading =
 
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2099;
-const MAX_VALIDITY_YEAR_COUNT = 50;
+/** The expiry year of a permanent DNI. */
+const PERMANENT_YEAR = 9999;
 const LEAP_YEAR = 2000;
 
 function parsePart(part: string): number | undefined {
   return /^<+$/.test(part) ? undefined : Number(part);
 }
 
-function isAfterDay({ year, month = 1, day = 1 }: TypedDate, today: Date): boolean {
-  return year !== undefined && new Date(year, month - 1, day) > today;
-}
-
-function resolveParts(parts: DateParts, role: DateRole, today: Date): TypedDate {
+function resolveParts(parts: DateParts, role: DateRole, today: CalendarDate): TypedDate {
   const [year, month, day] = [parts.year, parts.month, parts.day].map(parsePart);
   if (year === undefined || parts.year.length === 4) return { year, month, day };
-  const date = { year: 2000 + year, month, day };
-  const isLastCentury =
+  const keyDate = encodeKeyDate({ year, month, day });
+  const fullYear =
     role === 'birth'
-      ? isAfterDay(date, today)
-      : date.year > today.getFullYear() + MAX_VALIDITY_YEAR_COUNT;
-  return isLastCentury ? { ...date, year: date.year - 100 } : date;
+      ? resolveBirthDate(keyDate, today)?.year
+      : resolveExpiryDate(keyDate, today)?.slice(0, 4);
+  return { year: Number(fullYear ?? 2000 + year), month, day };
 }
 
-function isOnCalendar({ year = LEAP_YEAR, month = 1, day = 1 }: TypedDate): boolean {
-  const date = new Date(Date.UTC(year, month - 1, day));
-  const hasOverflow = date.getUTCMonth() !== month - 1 || date.getUTCDate() !== day;
-  return year >= MIN_YEAR && year <= MAX_YEAR && !hasOverflow;
+/** The first day that the known parts allow, or `undefined` when there is no such day. */
+function getEarliestDate({ year = LEAP_YEAR, month, day }: TypedDate): CalendarDate | undefined {
+  if ([year, month, day].some(Number.isNaN)) return undefined;
+  const date = new Date(Date.UTC(year, (month || 1) - 1, day || 1));
+  const hasOverflow = date.getUTCMonth() + 1 !== (month || 1) || date.getUTCDate() !== (day || 1);
+  const isPlausible = (year >= MIN_YEAR && year <= MAX_YEAR) || year === PERMANENT_YEAR;
+  return isPlausible && !hasOverflow ? date.toISOString().slice(0, 10) : undefined;
 }
 
-function findProblem(date: TypedDate, role: DateRole, today: Date): DateProblem | undefined {
-  if (!isOnCalendar(date)) return 'date_impossible';
-  if (role === 'birth') return isAfterDay(date, today) ? 'birth_in_future' : undefined;
-  return Object.values(date).includes(undefined) ? 'expiry_partial' : undefined;
+function findProblem(
+  date: TypedDate,
+  role: DateRole,
+  today: CalendarDate,
+): DateProblem | undefined {
+  const earliestDate = getEarliestDate(date);
+  if (!earliestDate) return 'date_impossible';
+  if (role === 'birth') return earliestDate > today ? 'birth_in_future' : undefined;
+  return date.year && date.month && date.day ? undefined : 'expiry_partial';
 }
 
 function formatPart(part: number | undefined, length: number, filler: string): string {
@@ -70,7 +76,7 @@ export function formatTypedDate({ year, month, day }: TypedDate): string {
 }
 
 /** Reads a date typed as documents print it, as ISO 8601, as YYMMDD or as bare digits. */
-export function readTypedDate(text: string, role: DateRole, today: Date): DateReading {
+export function readTypedDate(text: string, role: DateRole, today: CalendarDate): DateReading {
   if (text.trim() === '') return { status: 'invalid', problem: 'date_required' };
   const candidates = splitDate(text).map((parts) => resolveParts(parts, role, today));
   if (candidates.length === 0) return { status: 'invalid', problem: 'date_unreadable' };
@@ -83,9 +89,4 @@ export function readTypedDate(text: string, role: DateRole, today: Date): DateRe
   }
   const isAmbiguous = other && encodeKeyDate(other) !== encodeKeyDate(date);
   return isAmbiguous ? { status: 'valid', date, alternative: other } : { status: 'valid', date };
-}
-
-/** Whether the whole of `date` is before the local calendar day of `reference`. */
-export function isBeforeDay({ year, month = 12, day = 31 }: TypedDate, reference: Date): boolean {
-  return year !== undefined && new Date(year, month - 1, day + 1) <= reference;
 }

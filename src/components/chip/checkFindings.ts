@@ -1,0 +1,45 @@
+import type { InspectedDocument } from '../../services/document/inspectedDocument';
+import type { Tone } from '../common/tones';
+
+export const findingTones = {
+  signature_trusted: 'success',
+  signature_untrusted: 'warning',
+  signature_invalid: 'danger',
+  hashes_valid: 'success',
+  hashes_invalid: 'danger',
+  hashes_unproven: 'neutral',
+  clone_active_authentication: 'success',
+  clone_chip_authentication: 'success',
+  clone_pace_cam: 'success',
+  clone_unproven: 'neutral',
+  clone_not_supported: 'neutral',
+  clone_incomplete: 'warning',
+  clone_failed: 'danger',
+} as const satisfies Record<string, Tone>;
+
+export type Finding = keyof typeof findingTones;
+
+function getSignatureFinding({ checks }: InspectedDocument): Finding {
+  if (!checks.isSignatureValid) return 'signature_invalid';
+  return checks.isIssuerTrusted ? 'signature_trusted' : 'signature_untrusted';
+}
+
+function getHashFinding({ checks }: InspectedDocument): Finding {
+  if (!checks.areHashesValid) return 'hashes_invalid';
+  return checks.isSignatureValid ? 'hashes_valid' : 'hashes_unproven';
+}
+
+/** A forger can put a key of their own in a chip, so a proof counts only under a trusted signature. */
+function getCloneFinding({ chipAuthenticity, chipRead, checks }: InspectedDocument): Finding {
+  if (chipAuthenticity !== 'passed') return `clone_${chipAuthenticity}`;
+  const { method } = chipRead.cloneCheck;
+  const isKeyTrusted = checks.isSignatureValid && checks.isIssuerTrusted;
+  return isKeyTrusted && method !== 'none' && method !== 'incomplete'
+    ? `clone_${method}`
+    : 'clone_unproven';
+}
+
+/** What the signature, the hashes and the clone check each showed. */
+export function listFindings(document: InspectedDocument): Finding[] {
+  return [getSignatureFinding(document), getHashFinding(document), getCloneFinding(document)];
+}
