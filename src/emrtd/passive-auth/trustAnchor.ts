@@ -5,12 +5,17 @@ import { findAuthorityKeyId, listExtendedKeyUsages, type Certificate } from '../
 import { readPublicKey } from '../x509/publicKey';
 import { isCertificateSignedBy } from '../x509/verifySignature';
 
-/** Other holders of a CSCA-issued certificate (Doc 9303-12 §7.1), which may not sign documents. */
+export const MASTER_LIST_SIGNER_OID = '2.23.136.1.1.3';
+
+/** Key purposes, with their subtrees, of a CSCA's certificates for other roles (Doc 9303-12 §7.1). */
 const otherRoleOids = [
-  /^2\.23\.136\.1\.1\.3$/, // Master list signer
-  /^2\.23\.136\.1\.1\.8$/, // Deviation list signer
-  /^2\.23\.136\.1\.1\.(9|10|11|14)\./, // LDS2 signers, SPOCs and bar code signers
-  /^1\.3\.6\.1\.5\.5\.7\.3\.1$/, // TLS server
+  MASTER_LIST_SIGNER_OID,
+  '2.23.136.1.1.8', // Deviation list signer
+  '2.23.136.1.1.9', // LDS2 signers
+  '2.23.136.1.1.10', // Single point of contact
+  '2.23.136.1.1.11', // Bar code signer
+  '2.23.136.1.1.14', // Bar code signers for health proofs
+  '1.3.6.1.5.5.7.3.1', // TLS server
 ];
 
 /** The public key of a country signing certification authority (CSCA). */
@@ -30,7 +35,7 @@ export function isTrustedDocumentSigner(
   anchors: readonly TrustAnchor[],
 ): boolean {
   const hasOtherRole = listExtendedKeyUsages(certificate).some((oid) =>
-    otherRoleOids.some((pattern) => pattern.test(oid)),
+    otherRoleOids.some((roleOid) => `${oid}.`.startsWith(`${roleOid}.`)),
   );
   return (
     !hasOtherRole &&

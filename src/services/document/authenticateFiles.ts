@@ -27,6 +27,8 @@ export interface AuthenticatedFiles extends SecurityObjectFindings {
   mrz?: MrzFields;
   /** Alpha-3, from DG1, or else as expected, or else from the signer's certificate; may be empty. */
   issuingCountry: string;
+  /** False if DG1 contradicts `expectedIssuingState`. */
+  isCountryExpected: boolean;
   /** The trust list's keys for `issuingCountry`. */
   anchors: TrustAnchor[];
 }
@@ -49,7 +51,15 @@ export async function authenticateFiles(
   const anchors = isCountryExpected ? await trustStore.findAnchors(issuingCountry) : [];
   const findings = verifySecurityObject(securityObject, dataGroups, anchors);
   const passiveAuth = getVerdict(findings);
-  return { ...findings, passiveAuth, securityObject, mrz, issuingCountry, anchors };
+  return {
+    ...findings,
+    passiveAuth,
+    securityObject,
+    mrz,
+    issuingCountry,
+    isCountryExpected,
+    anchors,
+  };
 }
 
 /** A DG1 that was signed as it is must parse; an altered one is evidence, not an error. */
