@@ -1,7 +1,7 @@
 import type { Unsubscribe } from './subscription';
 
 export interface Links {
-  /** The link that launched the app, if any. */
-  getInitialLink(): Promise<string | null>;
+  /** Resolves to the link that launched the app, if any, and to `null` on later calls. */
+  takeInitialLink(): Promise<string | null>;
   subscribe(listener: (link: string) => void): Unsubscribe;
 }

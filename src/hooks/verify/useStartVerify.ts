@@ -1,4 +1,7 @@
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+
 /** Returns the handler of Home's "Verify for a business". */
 export function useStartVerify(): () => void {
-  return () => {};
+  const navigation = useAppNavigation();
+  return () => navigation.navigate('RequestEntry');
 }

@@ -1,3 +1,302 @@
 import type { verify as english } from '../en/verify';
 
-export const verify: typeof english = {};
+export const verify: typeof english = {
+  entry: {
+    title: 'Verificar para una empresa',
+    heading: 'Abre su solicitud',
+    body: 'La empresa te envía un enlace o te muestra un código QR. Verás qué pide antes de que se lea nada.',
+    scan: 'Escanear código QR',
+    scanHint: 'En su pantalla, mostrador o carta',
+    paste: 'Pegar enlace',
+    pasteHint: 'Cópialo antes de su mensaje',
+    privacy: 'Nada sale de este teléfono hasta que toques Enviar. Tu foto, nunca.',
+    clipboard: {
+      title: 'No hay ningún enlace que pegar',
+      empty: 'No has copiado nada o no se permitió pegar. Copia el enlace y vuelve a intentarlo.',
+      no_link:
+        'Lo que has copiado no tiene un enlace que empiece por sigilo://verify. Copia el enlace entero.',
+    },
+  },
+  scan: {
+    title: 'Escanear código QR',
+    searching: 'Apunta la cámara al código QR de la empresa',
+    other_code: 'Ese código QR no es una solicitud de Sigilo',
+    found: 'Abriendo la solicitud…',
+    pasteInstead: 'Pegar un enlace',
+  },
+  replace: {
+    title: '¿Abrir la nueva solicitud?',
+    message: 'Se cerrará lo que estás haciendo y tendrías que empezarlo de nuevo.',
+    confirm: 'Abrir la solicitud',
+    dismiss: 'Seguir aquí',
+  },
+  blocked: {
+    invalid_link: {
+      title: 'Este enlace no se puede usar',
+      nextStep: 'No se ha leído ni enviado nada. Pide un enlace nuevo a la empresa.',
+      action: 'Probar otro enlace',
+    },
+    no_reader: {
+      title: 'Abre este enlace en un teléfono',
+      body: '$t(common.readerNote)',
+      nextStep: 'No se ha leído ni enviado nada. En este dispositivo sí puedes tapar una copia.',
+    },
+    clock_behind: {
+      title: 'La fecha del teléfono está mal',
+      body: 'Marca un día del pasado, así que no se puede calcular tu edad.',
+      nextStep:
+        'Activa la fecha y hora automáticas en los ajustes del teléfono y vuelve a abrir el enlace.',
+    },
+    log_unavailable: {
+      title: 'No se pueden guardar tus validaciones',
+      body: 'Cada respuesta se registra antes en este teléfono, así que no se ha leído ni enviado nada.',
+      nextStep: 'Libera espacio o revisa la pestaña Validaciones y vuelve a abrir el enlace.',
+    },
+    completed: {
+      title: 'Ya has respondido',
+      body: '{{business}} ({{host}}) recibió tu respuesta a esta solicitud.',
+    },
+    pending: {
+      title: 'Tu respuesta está en camino',
+      body: 'Mantén Sigilo abierto hasta que llegue a {{business}} ({{host}}).',
+    },
+  },
+  rejections: {
+    not_a_request: 'No es una solicitud de Sigilo.',
+    too_long: 'Supera los 8 KB que puede ocupar una solicitud.',
+    malformed_encoding: 'Algunos de sus caracteres se han dañado por el camino.',
+    repeated_parameter: 'Repite un mismo dato, así que no queda claro qué pide.',
+    invalid_request_id: 'Su número de solicitud falta, es ilegible o supera los 128 caracteres.',
+    invalid_business_name:
+      'El nombre de la empresa falta, tiene caracteres ocultos o supera los 200 caracteres.',
+    invalid_callback:
+      'La dirección para tu respuesta falta, no es válida o supera los 2048 caracteres.',
+    insecure_callback: 'Pide tu respuesta por una conexión que no es segura (no es HTTPS).',
+    callback_credentials:
+      'La dirección para tu respuesta incluye un nombre de usuario, que puede disfrazar su destino.',
+    missing_nonce: 'No tiene código de un solo uso, así que tu respuesta podría reutilizarse.',
+    invalid_nonce: 'Su código de un solo uso no tiene entre 16 y 64 caracteres legibles.',
+    no_claims: 'No te pide que confirmes nada.',
+    malformed_claims: 'No se pueden leer sus preguntas. Puede que el enlace esté cortado.',
+    unknown_claim: 'Pide algo distinto de tu edad, tu nombre o que el documento es tuyo.',
+    repeated_claim:
+      'Hace dos veces el mismo tipo de pregunta, lo que podría revelar más que un sí o un no.',
+    invalid_age: 'La edad por la que pregunta no es un número entero entre 1 y 130.',
+    invalid_name:
+      'El nombre por el que pregunta falta, tiene caracteres ocultos o supera los 200 caracteres.',
+    invalid_expiry: 'Su hora de caducidad falta o no está clara. Puede que el enlace esté cortado.',
+  },
+  review: {
+    title: 'Solicitud',
+    hostNote: 'El nombre lo indica el enlace. Tu respuesta va a',
+    claimsLabel: 'Te piden que confirmes',
+    age_over: 'Tienes {{param}} años o más',
+    name_match: 'Te llamas {{param}}',
+    holder: 'El documento es tuyo',
+    yesOrNo: 'Se responde con sí o no',
+    selfieStays: 'El selfi se queda en este teléfono',
+    noSelfieAttempts: 'No quedan intentos de selfi para esta solicitud',
+    declined: 'No se responde',
+    nothingApproved:
+      'Con todo desactivado no hay nada que responder. Al rechazar no se envía nada.',
+    decline: 'Rechazar',
+    expiresIn: {
+      second_one: 'Caduca en {{count}} segundo',
+      second_other: 'Caduca en {{count}} segundos',
+      minute_one: 'Caduca en {{count}} minuto',
+      minute_other: 'Caduca en {{count}} minutos',
+      date: 'Caduca el {{date}}',
+    },
+  },
+  claims: {
+    age_over: 'Edad ≥ {{param}}',
+    name_match: 'El nombre es {{param}}',
+    holder: 'El documento es tuyo',
+    yes: 'sí',
+    no: 'no',
+  },
+  consent: {
+    title: 'Revisar y enviar',
+    goingTo: 'Se envía a {{host}}',
+    issuerSignature: 'Firma del emisor',
+    attached: 'Adjunta',
+    document: 'Documento',
+    expired: 'Caducado',
+    falseReasons: {
+      age_over: 'Según la fecha de nacimiento de tu chip, tienes menos de {{param}} años.',
+      name_match: 'El nombre de tu chip es {{name}}.',
+      holder: 'El selfi no coincide con tu documento.',
+      expired: 'Caducó el {{date}}. La empresa sabrá que está caducado.',
+    },
+    evidence: {
+      choose: 'Elige qué acompaña a tus respuestas',
+      fixed: 'Qué acompaña a tus respuestas',
+      answers_only: 'Solo respuestas',
+      answersOnlyHint:
+        'No se envía ningún grupo de datos. La empresa tiene que fiarse de esta app.',
+      with_proof: 'Respuestas con prueba',
+      withProofHint: 'La empresa puede comprobarlas y ve todo el grupo de datos 1:',
+      chipSignature:
+        'También el grupo de datos 15, la clave pública del chip, y su firma para esta solicitud.',
+      would_reveal_declined: 'No se ofrece la prueba: revelaría lo que has decidido no responder.',
+    },
+    dg1: {
+      name: 'Nombre',
+      sex: 'Sexo',
+      nationality: 'Nacionalidad',
+      birthDate: 'Nacimiento',
+      document: 'Documento',
+      documentNumber: 'Número',
+      expiryDate: 'Caducidad',
+      optionalData: 'Número personal',
+      sexes: { female: 'Mujer', male: 'Hombre', unspecified: 'No consta' },
+    },
+    warnings: {
+      unknown_issuer: {
+        title: 'Emisor desconocido',
+        message:
+          'Sigilo no tiene el certificado que firmó este documento. La empresa lo sabrá y puede no aceptar la respuesta.',
+        confirm: 'Enviar con emisor desconocido',
+      },
+      chip_check_incomplete: {
+        title: 'Comprobación del chip sin terminar',
+        message:
+          'El chip no ha demostrado que es el original. La empresa lo sabrá y puede no aceptar la respuesta.',
+        confirm: 'Enviar sin comprobar el chip',
+      },
+    },
+    failures: {
+      queue_full: {
+        title: 'No se ha enviado',
+        message: 'Ya hay 20 respuestas esperando conexión. Conéctate y vuelve a tocar Enviar.',
+      },
+      log_unavailable: {
+        title: 'No se ha enviado',
+        message:
+          'No se pudo registrar antes la respuesta en este teléfono. Libera espacio y vuelve a tocar Enviar.',
+      },
+    },
+    photoNote: 'Tu foto nunca se envía.',
+    seeEverything: 'Ver todo lo que se envía',
+    chooseFirst: 'Elige una opción arriba para enviar.',
+    confirmFirst: 'Confirma el aviso de arriba para enviar.',
+    send: 'Enviar',
+    leave: {
+      title: '¿Volver a la solicitud?',
+      message: 'No se ha enviado nada. Tendrías que leer el chip otra vez.',
+      confirm: 'Volver',
+      dismiss: 'Seguir aquí',
+    },
+  },
+  details: {
+    title: 'Todo lo que se envía',
+    intro: 'Esta es la respuesta completa que va a {{host}} con «{{evidence}}».',
+    noChoice:
+      'Aún no has elegido, así que se muestra «Solo respuestas». Elige «Respuestas con prueba» para ver qué añade.',
+    bytes: '{{size}} bytes',
+    dataGroup: 'Grupo de datos {{number}}: {{size}} bytes',
+    values: {
+      approved: 'Aprobada',
+      genuine: 'Auténtico',
+      unknown_issuer: 'Emisor desconocido',
+      passed: 'Superada',
+      not_supported: 'No disponible en este chip',
+      incomplete: 'Sin terminar',
+    },
+    fields: {
+      version: 'Versión del formato',
+      outcome: 'Tu decisión',
+      requestId: 'Número de solicitud de la empresa',
+      nonce: 'Código de un solo uso de la empresa',
+      locator: 'Tu localizador',
+      evaluatedOn: 'Fecha de hoy en este teléfono',
+      claims: 'Tus respuestas',
+      passiveAuth: 'Comprobación del emisor',
+      chipAuthenticity: 'Comprobación de chip original',
+      documentExpired: 'Documento caducado',
+      sod: 'Firma del emisor (objeto de seguridad)',
+      dataGroups: 'Grupos de datos',
+      activeAuthSignature: 'Firma del chip',
+    },
+    notes: {
+      sod: 'Indica el país que emitió tu documento y es igual para todas las empresas, así que no te da anonimato. También contiene un hash sin sal del grupo de datos 1: quien adivine tus datos puede comprobar con él si ha acertado.',
+      dataGroups:
+        'El grupo de datos 1 es toda la zona de lectura mecánica, con los valores de la pantalla anterior. El grupo de datos 15, si existe, es la clave pública del chip.',
+      activeAuthSignature:
+        'La crea tu chip solo para esta solicitud, así que nadie puede reutilizar la prueba con otra empresa.',
+    },
+  },
+  result: {
+    title: 'Resultado',
+    locatorHint: 'Indícalo si la empresa tiene alguna duda.',
+    logFailed: 'No se pudo guardar este resultado en tus validaciones. Libera espacio.',
+    keepOpen:
+      'Mantén Sigilo abierto. La respuesta solo está en memoria y se pierde si se cierra la app.',
+    sending: { title: 'Enviando tu respuesta', body: 'Va de camino a {{business}}.' },
+    retrying: {
+      title: 'Intentándolo de nuevo',
+      body: '{{business}} aún no ha contestado. Reintento {{retryNumber}} de {{retryCount}}.',
+    },
+    queued: {
+      title: 'Se enviará con conexión',
+      body: 'No tienes conexión. Tu respuesta irá a {{business}} en cuanto vuelvas a conectarte, salvo que antes caduque la solicitud.',
+    },
+    completed: {
+      title: 'Respuesta enviada',
+      body: '{{business}} ha recibido las respuestas que aprobaste.',
+    },
+    rejected: {
+      title: 'Respuesta no aceptada',
+      body: '{{business}} recibió tu respuesta, pero la rechazó. Pídeles un enlace nuevo.',
+    },
+    redirected: {
+      title: 'Respuesta no aceptada',
+      body: '{{business}} pidió pasar tu respuesta a otra dirección, algo que Sigilo nunca hace. Pídeles un enlace nuevo.',
+    },
+    unreachable: {
+      title: 'La empresa no contesta',
+      body: '{{business}} no confirmó tu respuesta tras 4 intentos. Vuelve a abrir su enlace más tarde.',
+    },
+    not_sent: {
+      title: 'La respuesta no se ha enviado',
+      body: 'No se pudo registrar antes en este teléfono. Libera espacio y vuelve a abrir el enlace.',
+    },
+    delivery_unknown: {
+      title: 'Puede que la respuesta no haya llegado',
+      body: 'El envío se detuvo antes de que {{business}} lo confirmara. Pregúntales indicando tu localizador.',
+    },
+    cancelled: {
+      title: 'Envío detenido',
+      body: 'Se eliminó su registro, así que Sigilo no volverá a intentarlo.',
+    },
+    expired: {
+      title: 'Esta solicitud ha caducado',
+      body: 'No se ha enviado nada. Pide un enlace nuevo a {{business}}.',
+    },
+    expired_after_post: {
+      title: 'Esta solicitud ha caducado',
+      body: '{{business}} no confirmó tu respuesta a tiempo. Pídeles un enlace nuevo.',
+    },
+    declined: { title: 'Solicitud rechazada', body: 'No se ha enviado nada a {{business}}.' },
+    refusal_pending: {
+      title: 'Solicitud rechazada',
+      body: 'Se avisará a {{business}} de que la has rechazado. No se envía nada sobre ti.',
+    },
+    refusal_sent: {
+      title: 'Solicitud rechazada',
+      body: '{{business}} ya sabe que la has rechazado. No se ha enviado nada sobre ti.',
+    },
+    refusal_failed: {
+      title: 'Solicitud rechazada',
+      body: '{{business}} no confirmó haber recibido tu rechazo. No se ha enviado nada sobre ti.',
+    },
+    tampered: {
+      title: 'Este documento no se puede usar',
+      body: 'Su chip no coincide con lo que firmó el emisor, así que no se ha enviado nada. Usa otro documento o acude a la oficina que lo expidió.',
+    },
+    face_mismatch: {
+      title: 'No hemos podido confirmar que eres tú',
+      body: 'El selfi ha fallado 3 veces, así que no se ha enviado nada. Pide un enlace nuevo a {{business}}.',
+    },
+  },
+};

@@ -1,0 +1,7 @@
+import { fetch } from 'expo/fetch';
+
+import type { CallbackClient } from '../ports/callbackClient';
+import { createCallbackClient } from '../services/answer/createCallbackClient';
+
+/** React Native's own `fetch` always follows redirects; Expo's honours `redirect: 'manual'`. */
+export const expoCallbackClient: CallbackClient = createCallbackClient(fetch);

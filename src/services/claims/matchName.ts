@@ -1,0 +1,91 @@
+import { splitName } from '../../emrtd/lds/parseMrz';
+import type { MrzFields } from '../../emrtd/lds/mrzFields';
+import { listSpellings } from './transliteration';
+
+/** One position of a name, as the spellings that it may have on the chip. */
+type Unit = readonly string[];
+
+const WORD_SEPARATOR = ' ';
+/** Stands between the surname and the given names. It is white space, so no word contains it. */
+const PART_SEPARATOR = '\n';
+
+/** Apostrophes, full stops, the Catalan middle dot and invisible characters. */
+const IGNORED_CHARACTERS = /['`´ʹʻʼ‘’′.·\u00ad\u200b-\u200f\u2060]/g;
+const WORD_BOUNDARY = /[\s,\u2010-\u2015\u2212-]+/;
+
+function splitWords(name: string): Unit[][] {
+  const text = name.replace(IGNORED_CHARACTERS, '').normalize('NFKC').toUpperCase().normalize();
+  const words = text.split(WORD_BOUNDARY).filter((word) => word !== '');
+  return words.map((word) => Array.from(word, listSpellings));
+}
+
+function joinWords(words: Unit[][]): Unit[] {
+  return words.flatMap((word, index) => (index === 0 ? word : [[WORD_SEPARATOR], ...word]));
+}
+
+/** Every reading of `words` in the chip's order. Words are never sorted or dropped. */
+function* listReadings(words: Unit[][]): Generator<Unit[]> {
+  yield joinWords(words);
+  for (let index = 1; index < words.length; index += 1) {
+    const head = joinWords(words.slice(0, index));
+    const tail = joinWords(words.slice(index));
+    yield [...head, [PART_SEPARATOR], ...tail];
+    yield [...tail, [PART_SEPARATOR], ...head];
+  }
+}
+
+/** Tracks the offsets that the units so far can reach, instead of expanding their combinations. */
+function canSpell(units: Unit[], chipName: string, isTruncated: boolean): boolean {
+  let offsets = new Set([0]);
+  for (const spellings of units) {
+    const nextOffsets = new Set<number>();
+    for (const offset of offsets) {
+      for (const spelling of spellings) {
+        if (isTruncated && spelling.startsWith(chipName.slice(offset))) return true;
+        if (chipName.startsWith(spelling, offset)) nextOffsets.add(offset + spelling.length);
+      }
+    }
+    if (nextOffsets.size === 0) return false;
+    offsets = nextOffsets;
+  }
+  return offsets.has(chipName.length);
+}
+
+function hasReading(words: Unit[][], chipName: string, isTruncated: boolean): boolean {
+  for (const units of listReadings(words)) {
+    if (canSpell(units, chipName, isTruncated)) return true;
+  }
+  return false;
+}
+
+function joinParts(parts: string[]): string {
+  return parts.filter((part) => part !== '').join(PART_SEPARATOR);
+}
+
+/** DG11 may keep national characters: returns it transliterated, and with its accents removed. */
+function spellFullName(fullName: string): string[] {
+  const { surname, givenNames } = splitName(fullName);
+  const parts = [surname, givenNames].map((part) => joinWords(splitWords(part)));
+  return [0, -1].map((index) =>
+    joinParts(parts.map((units) => units.map((spellings) => spellings.at(index)).join(''))),
+  );
+}
+
+/** Doc 9303-4: a letter in the last position means that the name may have been truncated. */
+export function isNameFieldFull({ nameField }: MrzFields): boolean {
+  return /[A-Z]$/.test(nameField);
+}
+
+/** `fullName` is DG11's, and is used only when the name field of `mrz` is full. */
+export function matchName(requestedName: string, mrz: MrzFields, fullName?: string): boolean {
+  const words = splitWords(requestedName);
+  const mrzName = joinParts([mrz.surname, mrz.givenNames]);
+  if (words.length === 0 || mrzName === '') return false;
+  if (!isNameFieldFull(mrz)) return hasReading(words, mrzName, false);
+
+  const fullNames = fullName ? spellFullName(fullName) : [];
+  if (fullNames.some((name) => hasReading(words, name, false))) return true;
+  // A DG11 name in a script with no transliteration cannot refute a name typed in Latin letters.
+  const isFullNameDecisive = fullNames.some((name) => /^[A-Z\s]+$/.test(name));
+  return !isFullNameDecisive && hasReading(words, mrzName, true);
+}

@@ -1,0 +1,73 @@
+import type { DocumentWarning, Evidence } from '../../services/answer/answerDraft';
+import { buildAnswer, buildRefusal } from '../../services/answer/buildAnswer';
+import type { DeliveryQueue } from '../../services/answer/deliveryQueue';
+import type { FlowContext } from './flowContext';
+import { hasUnconfirmedWarning } from './transitions';
+import type { ConsentFlow } from './verifyFlow';
+
+export interface ConsentActions {
+  chooseEvidence: (evidence: Evidence) => void;
+  setWarningConfirmed: (warning: DocumentWarning, isConfirmed: boolean) => void;
+  /** consent → finished. It stays at consent, with nothing posted, when the queue refuses. */
+  sendAnswer: () => Promise<void>;
+  /** consent → finished, posting a refusal. */
+  sendRefusal: () => Promise<void>;
+}
+
+export function createConsentActions(context: FlowContext, queue: DeliveryQueue): ConsentActions {
+  const { getFlow, getStep, setFlow, finishFlow, updateResult } = context;
+
+  function getEditableFlow(): ConsentFlow | undefined {
+    const flow = getStep('consent');
+    return flow?.submission === 'submitting' ? undefined : flow;
+  }
+
+  return {
+    chooseEvidence(evidence) {
+      const flow = getEditableFlow();
+      if (flow) setFlow({ ...flow, evidence });
+    },
+
+    setWarningConfirmed(warning, isConfirmed) {
+      const flow = getEditableFlow();
+      if (!flow) return;
+      const others = flow.confirmedWarnings.filter((other) => other !== warning);
+      setFlow({ ...flow, confirmedWarnings: isConfirmed ? [...others, warning] : others });
+    },
+
+    async sendAnswer() {
+      const flow = getEditableFlow();
+      if (!flow?.evidence || hasUnconfirmedWarning(flow)) return;
+      const { session } = flow;
+      const submittingFlow = { ...flow, submission: 'submitting' } as const;
+      setFlow(submittingFlow);
+
+      const failure = await queue.enqueue({
+        request: session.request,
+        answer: buildAnswer(flow.draft, flow.evidence),
+        validationId: session.row.id,
+        onStateChange: (delivery) => {
+          const outcome = { kind: 'answered', delivery } as const;
+          if (getFlow() === submittingFlow) finishFlow(session, outcome);
+          else updateResult(session, { outcome });
+        },
+      });
+      if (failure && getFlow() === submittingFlow) setFlow({ ...flow, submission: failure });
+    },
+
+    async sendRefusal() {
+      const session = getEditableFlow()?.session;
+      if (!session) return;
+      finishFlow(session, { kind: 'refused', delivery: { status: 'sending' } });
+
+      const failure = await queue.enqueue({
+        request: session.request,
+        answer: buildRefusal(session.request),
+        validationId: session.row.id,
+        onStateChange: (delivery) =>
+          updateResult(session, { outcome: { kind: 'refused', delivery } }),
+      });
+      if (failure) updateResult(session, { outcome: { kind: 'declined' } });
+    },
+  };
+}
