@@ -1,3 +1,4 @@
+import { getMean, getMedian } from '../statistics';
 import {
   CHARACTER_CLASSES,
   decodeCharacters,
@@ -30,10 +31,6 @@ function getAlphabetIndex(character: string): number {
   return character === '' ? -1 : MRZ_ALPHABET.indexOf(normalizeText(character));
 }
 
-export function getMedian(values: readonly number[]): number {
-  return [...values].sort((first, second) => first - second)[values.length >> 1];
-}
-
 /**
  * CTC drops faint characters and miscounts repeats, which shifts every later field. A zone has a
  * fixed pitch, so the distance between recognised characters gives the true count.
@@ -62,7 +59,7 @@ function estimatePitch(positions: readonly number[]): number {
   const gaps = positions.slice(1).map((position, index) => position - positions[index]);
   const median = getMedian(gaps);
   const singleGaps = gaps.filter((gap) => gap > 0.55 * median && gap < 1.55 * median);
-  return singleGaps.reduce((sum, gap) => sum + gap, 0) / singleGaps.length;
+  return getMean(singleGaps);
 }
 
 /** Each gap is measured from a smoothed position, because narrow glyphs fire off-centre. */

@@ -85,17 +85,21 @@ async function readLine(
   };
 }
 
-function isZoneText(line: ZoneLine | undefined): boolean {
-  return line !== undefined && ZONE_TEXT_PATTERN.test(getLikeliestText(line.cells));
+export function isZoneText(text: string): boolean {
+  return ZONE_TEXT_PATTERN.test(text);
+}
+
+function isZoneLine(line: ZoneLine | undefined): boolean {
+  return line !== undefined && isZoneText(getLikeliestText(line.cells));
 }
 
 async function readSeedLine(reader: TextReader, box: OrientedBox): Promise<ZoneLine | undefined> {
   const forward = await readLine(reader, box);
-  if (forward.isUpright) return isZoneText(forward.line) ? forward.line : undefined;
+  if (forward.isUpright) return isZoneLine(forward.line) ? forward.line : undefined;
   const backward = await readLine(reader, reverseBox(box));
   const candidates = backward.isUpright ? [backward.line] : [forward.line, backward.line];
   return candidates
-    .filter(isZoneText)
+    .filter(isZoneLine)
     .sort((first, second) => countFillers(second) - countFillers(first))[0];
 }
 
@@ -153,5 +157,5 @@ function assembleZone(seed: ZoneLine, neighbors: readonly ZoneLine[]): Zone {
   });
   const { template, firstLineIndex } = fitTemplate(slots.map((line) => line?.cells));
   const rows = template.rows.map((_, index) => slots[firstLineIndex + index]);
-  return { template, rows, lines: lines.filter((line) => rows.includes(line) || isZoneText(line)) };
+  return { template, rows, lines: lines.filter((line) => rows.includes(line) || isZoneLine(line)) };
 }
