@@ -22,6 +22,8 @@ export interface ChipReadAttemptOptions {
   onProgress: (progress: ChipReadProgress) => void;
   /** Text for the iOS system sheet. */
   getSheetMessage: (progress: ChipReadProgress) => string;
+  /** Text for the iOS system sheet when the attempt fails; without it the sheet shows a success mark. */
+  getSheetFailureMessage?: (failure: ChipReadFailure) => string;
   /** iOS only: poll for PACE-only cards, which ordinary polling does not detect. */
   usesPacePolling: boolean;
 }
