@@ -20,7 +20,7 @@ function findChromium(): string {
     process.env.CHROMIUM_PATH ??
     (process.env.PATH ?? '')
       .split(path.delimiter)
-      .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
+      .flatMap((directory: string) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
       .find(isExecutable);
   if (!chromiumPath) throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH');
   return chromiumPath;

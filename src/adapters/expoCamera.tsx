@@ -17,7 +17,7 @@ const pictureSizes: Record<CameraSubject, string> = {
   document: Platform.OS === 'ios' ? 'Photo' : '4032x3024',
   mrz: '1920x1080',
   qr: '1920x1080',
-  face: '1280x720',
+  face: '640x480',
 };
 
 function toCameraPermission({

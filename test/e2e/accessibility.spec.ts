@@ -32,13 +32,13 @@ async function findSmallTargets(page) {
     );
 }
 
-test.use({ viewport: { width: 390, height: 844 }, reducedMotion: 'reduce' });
+test.use({ viewport: { width: 390, height: 844 } });
 
 for (const { title, tour } of listTours()) {
   test(title, async ({ app, page }) => {
     await app.open();
     await tour(app, async (stateName) => {
-      await page.mouse.move(0, 0);
+      await app.waitUntilSettled();
       expect.soft(await findSmallTargets(page), stateName).toEqual([]);
       for (const colorScheme of ['dark', 'light']) {
         await page.emulateMedia({ colorScheme });

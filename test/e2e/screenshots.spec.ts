@@ -24,13 +24,13 @@ const LAYOUT_DELAY_MS = 200;
 
 for (const [language, locale] of Object.entries({ en: 'en-GB', es: 'es-ES' })) {
   test.describe(`[${language}]`, () => {
-    test.use({ locale, viewport: viewports.phone, deviceScaleFactor: 2, reducedMotion: 'reduce' });
+    test.use({ locale, viewport: viewports.phone, deviceScaleFactor: 2 });
 
     for (const { title, area, tour } of listTours()) {
       test(title, async ({ app, page }) => {
         await app.open();
         await tour(app, async (stateName) => {
-          await page.mouse.move(0, 0);
+          await app.waitUntilSettled();
           for (const { name, viewport, colorScheme } of variants) {
             await page.setViewportSize(viewport);
             await page.emulateMedia({ colorScheme });

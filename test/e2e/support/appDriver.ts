@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { createI18n } from '../../../src/i18n/createI18n';
 
+const ANIMATION_DURATION_MS = 500;
+
 export function createAppDriver(page: Page, locale: string) {
   const { t } = createI18n([locale]);
   const panel = page.getByRole('complementary', { name: 'Scenarios' });
@@ -32,6 +34,12 @@ export function createAppDriver(page: Page, locale: string) {
     async open({ hasPanel = false, query = {} } = {}) {
       await page.goto(`/?${new URLSearchParams({ panel: hasPanel ? 'on' : 'off', ...query })}`);
       await page.getByRole('heading').first().waitFor();
+    },
+
+    /** Ends hover effects and lets entrance animations finish. */
+    async waitUntilSettled() {
+      await page.mouse.move(0, 0);
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
     },
 
     /** Presses a control of the scenario panel, as a newcomer would. */

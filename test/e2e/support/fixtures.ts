@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { createAppDriver, type AppDriver } from './appDriver';
+import { disableHotReload } from './disableHotReload';
 
 export { expect };
 
@@ -19,8 +20,7 @@ export const test = baseTest.extend<{ app: AppDriver }>({
         return route.abort();
       },
     );
-    // Saving a file during a run must not reload the page under test.
-    await page.routeWebSocket(/\/(hot|message)/, () => {});
+    await disableHotReload(page);
 
     await provide(createAppDriver(page, locale));
 
