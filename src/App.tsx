@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from './components/common/ErrorBoundary';
-import { PaperTheme } from './components/common/PaperTheme';
+import { ThemeProvider } from './components/common/ThemeProvider';
 import { ServicesContext } from './hooks/useServices';
 import { StoresContext } from './hooks/useStores';
 import { createI18n } from './i18n/createI18n';
@@ -26,12 +26,12 @@ export function App({ services, stores }: AppProps): ReactElement {
         <I18nextProvider i18n={i18n}>
           <GestureHandlerRootView>
             <SafeAreaProvider>
-              <PaperTheme>
+              <ThemeProvider>
                 <StatusBar style="light" />
                 <ErrorBoundary>
                   <RootNavigator />
                 </ErrorBoundary>
-              </PaperTheme>
+              </ThemeProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </I18nextProvider>

@@ -1,7 +1,9 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 
 import { palettes, type Palette } from '../config/palette';
 
+export const PaletteContext = createContext<Palette>(palettes.light);
+
 export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? palettes.dark : palettes.light;
+  return use(PaletteContext);
 }

@@ -1,16 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 
 import { palettes } from '../../config/palette';
 import { fontFamilies } from '../../config/typography';
-import { usePalette } from '../../hooks/usePalette';
+import { PaletteContext } from '../../hooks/usePalette';
 
 const fonts = configureFonts({ config: { fontFamily: fontFamilies.regular, letterSpacing: 0 } });
 
-/** Gives Paper's controls the app's palette and typeface. */
-export function PaperTheme({ children }: { children: ReactNode }): ReactElement {
-  const palette = usePalette();
-  const baseTheme = palette === palettes.dark ? MD3DarkTheme : MD3LightTheme;
+/** Selects the palette by the system scheme, and gives it and the typeface to Paper's controls. */
+export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const isDark = useColorScheme() === 'dark';
+  const palette = isDark ? palettes.dark : palettes.light;
+  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const colors = {
     ...baseTheme.colors,
     primary: palette.primary,
@@ -24,5 +26,9 @@ export function PaperTheme({ children }: { children: ReactNode }): ReactElement 
     outlineVariant: palette.divider,
     error: palette.danger,
   };
-  return <PaperProvider theme={{ ...baseTheme, colors, fonts }}>{children}</PaperProvider>;
+  return (
+    <PaletteContext value={palette}>
+      <PaperProvider theme={{ ...baseTheme, colors, fonts }}>{children}</PaperProvider>
+    </PaletteContext>
+  );
 }
