@@ -3,7 +3,7 @@ import { base64, hex, utf8 } from '@scure/base';
 
 import { MalformedDataError } from '../../src/emrtd/tlv/malformedDataError';
 import { readTlv } from '../../src/emrtd/tlv/readTlv';
-import type { Certificate } from '../../src/emrtd/x509/certificate';
+import { canIssueCertificates, type Certificate } from '../../src/emrtd/x509/certificate';
 import { readPublicKey } from '../../src/emrtd/x509/publicKey';
 import { UnsupportedAlgorithmError } from '../../src/emrtd/x509/unsupportedAlgorithmError';
 import {
@@ -99,6 +99,9 @@ function screenCertificates(
 function identifyCertificate(certificate: Certificate): IdentifiedKey {
   const { country, key } = createTrustListEntry(certificate);
   if (!country) throw new MalformedDataError('Certificate subject has no country');
+  if (!canIssueCertificates(certificate)) {
+    throw new MalformedDataError('Certificate is not that of a certification authority');
+  }
   return identifyKey({ country, key });
 }
 

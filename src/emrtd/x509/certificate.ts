@@ -1,3 +1,4 @@
+import { parseIfWellFormed } from '../tlv/malformedDataError';
 import {
   readBitString,
   readLatin1,
@@ -10,11 +11,14 @@ import { expectTag, findTlv, readChildren, readTlv, type Tlv } from '../tlv/read
 import { asn1Tags } from '../tlv/tags';
 import { readAlgorithmIdentifier, type AlgorithmIdentifier } from './algorithmIdentifier';
 
+const KEY_CERT_SIGN_BIT = 0x04;
+
 export const certificateTags = { version: 0xa0, extensions: 0xa3, keyIdentifier: 0x80 } as const;
 
 export const certificateOids = {
   country: '2.5.4.6',
   subjectKeyId: '2.5.29.14',
+  keyUsage: '2.5.29.15',
   basicConstraints: '2.5.29.19',
   authorityKeyId: '2.5.29.35',
   extendedKeyUsage: '2.5.29.37',
@@ -68,23 +72,31 @@ export function findCountry(name: Tlv): string | undefined {
   return country && readLatin1(country.value).toUpperCase();
 }
 
+/** Key identifiers are only hints, so a malformed one (Lithuania issued some) counts as absent. */
 export function findSubjectKeyId(certificate: Certificate): Uint8Array | undefined {
   const extension = certificate.extensions.get(certificateOids.subjectKeyId);
-  return extension && readOctetString(readTlv(extension));
+  return extension && parseIfWellFormed(() => readOctetString(readTlv(extension)));
 }
 
 export function findAuthorityKeyId(certificate: Certificate): Uint8Array | undefined {
-  const fields = readExtensionFields(certificate, certificateOids.authorityKeyId);
-  return findTlv(fields, certificateTags.keyIdentifier)?.value;
+  const fields = parseIfWellFormed(() =>
+    readExtensionFields(certificate, certificateOids.authorityKeyId),
+  );
+  return findTlv(fields ?? [], certificateTags.keyIdentifier)?.value;
 }
 
 export function listExtendedKeyUsages(certificate: Certificate): string[] {
   return readExtensionFields(certificate, certificateOids.extendedKeyUsage).map(readOid);
 }
 
-export function isCertificateAuthority(certificate: Certificate): boolean {
-  const fields = readExtensionFields(certificate, certificateOids.basicConstraints);
-  return Boolean(findTlv(fields, asn1Tags.boolean)?.value[0]);
+/** Real link certificates have either the CA flag or the keyCertSign usage, not always both. */
+export function canIssueCertificates(certificate: Certificate): boolean {
+  const constraints = readExtensionFields(certificate, certificateOids.basicConstraints);
+  const keyUsage = certificate.extensions.get(certificateOids.keyUsage);
+  return Boolean(
+    findTlv(constraints, asn1Tags.boolean)?.value[0] ||
+    (keyUsage && readBitString(readTlv(keyUsage))[0] & KEY_CERT_SIGN_BIT),
+  );
 }
 
 function readExtensionFields(certificate: Certificate, oid: string): Tlv[] {

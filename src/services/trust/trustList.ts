@@ -2,6 +2,7 @@ import { base64, hex } from '@scure/base';
 
 import type { TrustAnchor } from '../../emrtd/passive-auth/trustAnchor';
 import { findCountry, findSubjectKeyId, type Certificate } from '../../emrtd/x509/certificate';
+import { listCertificateCountries } from '../document/countryCodes';
 
 export interface TrustListKey {
   /** Hexadecimal subject key identifier; empty if the certificate has none. */
@@ -24,8 +25,10 @@ export function createTrustListEntry(certificate: Certificate): {
   country: string | undefined;
   key: TrustListKey;
 } {
+  const country = findCountry(certificate.subject);
   return {
-    country: findCountry(certificate.subject),
+    // An early Lithuanian certificate has a three-letter code.
+    country: country?.length === 3 ? listCertificateCountries(country)[0] : country,
     key: {
       keyId: hex.encode(findSubjectKeyId(certificate) ?? new Uint8Array()),
       publicKey: base64.encode(certificate.subjectPublicKeyInfo.encoded),
