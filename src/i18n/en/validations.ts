@@ -1,1 +1,142 @@
-export const validations = {};
+export const validations = {
+  filter: {
+    label: 'Filter by type',
+    all: 'All',
+    verify: 'Verifications',
+    read: 'Reads',
+    cover: 'Copies',
+  },
+  search: 'Search by locator',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  locator: 'Locator',
+  loading: 'Opening your validations',
+  types: { verify: 'Verification', read: 'Chip read', cover: 'Covered copy' },
+  statuses: {
+    queued: 'Send when online',
+    sending: 'Sending',
+    completed: 'Completed',
+    refused: 'Refused',
+    failed: 'Failed',
+    expired: 'Expired',
+  },
+  empty: {
+    title: 'Your private log',
+    body: 'Nothing yet – your verifications, reads and copies appear here.',
+    action: 'Go to Home',
+  },
+  emptyFilter: {
+    verify: { title: 'No verifications', body: 'Requests that you answer appear here.' },
+    read: { title: 'No chip reads', body: 'Each time you read your chip, it appears here.' },
+    cover: { title: 'No copies', body: 'Covered copies that you export appear here.' },
+    action: 'Show all',
+  },
+  emptySearch: {
+    title: 'No matching locator',
+    body: 'A locator has 10 letters and digits, and never contains 0, O, 1 or I.',
+    bodyWithFilter: 'Only “{{filter}}” was searched. The locator may belong to another type.',
+    searchAll: 'Search all types',
+  },
+  unreadable: {
+    corrupt: {
+      title: 'Damaged entry',
+      description: 'It cannot be read',
+      message: 'This entry is damaged and cannot be read. Your other entries are not affected.',
+    },
+    newer_version: {
+      title: 'Entry from a newer version',
+      description: 'Update Sigilo to read it',
+      message:
+        'A newer version of Sigilo saved this entry. Keep it, and update the app to read it.',
+    },
+    keep: 'Keep',
+  },
+  failures: {
+    keystore_unavailable: {
+      title: 'Your log could not be opened',
+      body: 'The phone did not hand over the key that protects it. Nothing was deleted. Try again, or restart the phone.',
+    },
+    key_lost: {
+      title: 'The key to your log is gone',
+      body: 'This can happen after restoring a backup or changing phones. Without the key, the old entries cannot be read. Start a new log to keep using Sigilo.',
+    },
+    file_error: {
+      title: 'Your log could not be read',
+      body: 'The phone’s storage may be full. Free some space and try again.',
+    },
+  },
+  reset: {
+    action: 'Start a new log',
+    title: 'Start a new log?',
+    message: 'Every entry in the old log is deleted for good, with its locator.',
+    confirm: 'Delete and start again',
+  },
+  detail: {
+    title: 'Validation',
+    business: 'Business',
+    type: 'Type',
+    document: 'Document',
+    date: 'Date',
+    issuer: 'Issued by',
+    genuineness: 'Document check',
+    chipCheck: 'Chip check',
+    requestId: 'Request reference',
+    faceScore: 'Face match, on this phone',
+    format: 'Format',
+    status: 'Status',
+    expiredDocument: '{{document}} (expired)',
+    sent: 'What was sent',
+    nothingSent: 'No answers and no document data',
+    share: 'Share receipt',
+    shareFailed: 'The share sheet did not open. Try again, or copy the locator.',
+  },
+  passiveAuth: { genuine: 'Genuine', unknown_issuer: 'Issuer unknown', tampered: 'Tampered' },
+  chipAuthenticity: {
+    passed: 'Original chip',
+    not_supported: 'Not offered by this chip',
+    incomplete: 'Not completed',
+    failed: 'Failed',
+  },
+  claims: {
+    age_over: 'Age ≥ {{param}}: {{result}}',
+    name_match: 'Name is “{{param}}”: {{result}}',
+    holder: 'Document holder: {{result}}',
+    yes: 'yes',
+    no: 'no',
+  },
+  evidence: {
+    sod: 'Issuer signature',
+    dg1: 'Data group 1: the machine-readable zone',
+    dg15: 'Data group 15: the chip’s public key',
+    active_auth_signature: 'The chip’s signature on this request',
+  },
+  explanations: {
+    queued: 'Keep Sigilo open. The answer is sent as soon as you are back online.',
+    sending: 'Keep Sigilo open until the business confirms.',
+    refused: 'You declined this request or left it unfinished.',
+    expired: 'The request expired. Ask the business for a new link.',
+    tampered: 'The chip’s data did not pass the issuer’s checks, so nothing was sent.',
+    face_mismatch: 'The selfie did not match the document’s photo, so nothing was sent.',
+    rejected: 'The business received the answer and rejected it. Ask it for a new link.',
+    redirected:
+      'The business tried to send the answer on to another address. Sigilo did not follow.',
+    unreachable: 'The business did not confirm the answer after several attempts.',
+    not_sent: 'Sigilo closed before the answer was sent. Open the link again to retry.',
+    delivery_unknown:
+      'Sigilo closed before the business confirmed. Quote the locator to ask whether the answer arrived.',
+  },
+  receipt: { title: 'Sigilo receipt', host: 'Address', timestamp: 'Date (UTC)' },
+  deletion: {
+    title: 'Delete this entry?',
+    message:
+      'Its locator goes with it, and this cannot be undone. Anything already sent or shared stays with whoever received it.',
+    pendingMessage: 'Its answer is still waiting. Deleting the entry also stops sending it.',
+    confirm: 'Delete entry',
+    failed: 'The entry could not be deleted. Free some space on the phone and try again.',
+  },
+  missing: {
+    title: 'This entry is gone',
+    body: 'It was deleted from this phone.',
+    action: 'See all validations',
+  },
+};

@@ -8,15 +8,17 @@ type DocumentFields = Pick<
   'documentKind' | 'issuingCountry' | 'docNumberLast4' | 'passiveAuth' | 'chipAuthenticity'
 >;
 
+/** The last 4 characters, or `undefined` when they would be the whole number. */
+export function getNumberSuffix(documentNumber: string): string | undefined {
+  return documentNumber.length > SUFFIX_LENGTH ? documentNumber.slice(-SUFFIX_LENGTH) : undefined;
+}
+
 /** The only values of a document that the log stores. */
 export function getDocumentFields(document: InspectedDocument): DocumentFields {
-  const { documentNumber } = document.mrz;
   return {
     documentKind: document.kind,
     issuingCountry: document.issuingCountry,
-    // The last 4 characters of a shorter number would be the whole number.
-    docNumberLast4:
-      documentNumber.length > SUFFIX_LENGTH ? documentNumber.slice(-SUFFIX_LENGTH) : undefined,
+    docNumberLast4: getNumberSuffix(document.mrz.documentNumber),
     passiveAuth: document.passiveAuth,
     chipAuthenticity: document.chipAuthenticity,
   };

@@ -1,4 +1,4 @@
-import { insertDayHeadings } from './groupByDay';
+import { getRelativeDay, insertDayHeadings } from './groupByDay';
 
 function createEntry(locator, localTime) {
   return {
@@ -28,4 +28,13 @@ test('an unreadable row stays under the heading of its neighbours', () => {
     createEntry('C', '2027-01-10T10:00'),
   ];
   expect(listLabels(entries)).toEqual([10, 'A', 'B', 'C']);
+});
+
+test.each([
+  ['2027-01-01T00:00', 'today'],
+  ['2026-12-31T00:00', 'yesterday'],
+  ['2026-12-30T23:59', undefined],
+  ['2026-01-01T00:10', undefined],
+])('just after New Year, %s is %s', (localTime, expected) => {
+  expect(getRelativeDay(new Date(localTime), new Date('2027-01-01T00:10'))).toBe(expected);
 });

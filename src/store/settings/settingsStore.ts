@@ -4,7 +4,8 @@ import type { AuthenticationFailure } from '../../ports/deviceAuthenticator';
 import type { Services } from '../../ports/services';
 import { readAppLockSetting, writeAppLockSetting } from '../../services/settings/appLockSetting';
 
-export type ActionOutcome = 'succeeded' | AuthenticationFailure | 'not_saved';
+export type ActionFailure = AuthenticationFailure | 'not_saved';
+export type ActionOutcome = 'succeeded' | ActionFailure;
 
 export interface SettingsState {
   isAppLockEnabled: boolean;

@@ -31,6 +31,16 @@ export type ValidationsStore = StoreApi<ValidationsState>;
 
 const NO_FILTER: LogFilter = { type: undefined, searchText: '' };
 
+/** True when the log has no rows at all, as opposed to none that match a filter. */
+export function isLogEmpty(list: LogList): boolean {
+  return (
+    list.status === 'ready' &&
+    list.entries.length === 0 &&
+    list.filter.type === undefined &&
+    list.filter.searchText === ''
+  );
+}
+
 export function createValidationsStore({
   validationLog,
 }: Pick<Services, 'validationLog'>): ValidationsStore {

@@ -1,0 +1,31 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '../common/ConfirmDialog';
+import { Notice } from '../common/Notice';
+
+interface DeleteEntryDialogProps {
+  title: string;
+  message: string;
+  dismissLabel?: string;
+  /** The dialog stays open, with an error, when this rejects. */
+  onDelete: () => Promise<void>;
+  onDismiss: () => void;
+}
+
+export function DeleteEntryDialog({ onDelete, ...props }: DeleteEntryDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const [hasFailed, setHasFailed] = useState(false);
+  return (
+    <ConfirmDialog
+      {...props}
+      isVisible
+      icon="trash-can-outline"
+      tone="danger"
+      confirmLabel={t('validations.deletion.confirm')}
+      onConfirm={() => onDelete().catch(() => setHasFailed(true))}
+    >
+      {hasFailed && <Notice tone="danger" message={t('validations.deletion.failed')} />}
+    </ConfirmDialog>
+  );
+}

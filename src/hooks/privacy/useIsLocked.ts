@@ -1,0 +1,5 @@
+import { useSettingsStore } from '../useStores';
+
+export function useIsLocked(): boolean {
+  return useSettingsStore((state) => state.isLocked);
+}
