@@ -15,18 +15,23 @@ interface MrzKeyPanelProps {
 export function MrzKeyPanel({ form, onScan }: MrzKeyPanelProps): ReactElement {
   const { t } = useTranslation();
   const { control, today, setFocus } = form;
-  const { documentType } = form.values;
+  const { documentType, scannedNumber } = form.values;
+  const isScanned = scannedNumber !== '';
   const [focusedField, setFocusedField] = useState<MrzKeyField>('documentNumber');
+  const scanButton = (
+    <PillButton
+      variant="outlined"
+      icon="line-scan"
+      label={isScanned ? t('chip.key.scanAgain') : t(`chip.key.scan.${documentType}`)}
+      onPress={onScan}
+    />
+  );
 
+  // After a scan the fields come first, so that all three can be checked without scrolling.
   return (
     <>
-      <PillButton
-        variant="outlined"
-        icon="line-scan"
-        label={t(`chip.key.scan.${documentType}`)}
-        onPress={onScan}
-      />
-      <KeyIllustration documentType={documentType} highlight={focusedField} />
+      {!isScanned && scanButton}
+      {!isScanned && <KeyIllustration documentType={documentType} highlight={focusedField} />}
       <KeyTextField
         control={control}
         name="documentNumber"
@@ -50,6 +55,7 @@ export function MrzKeyPanel({ form, onScan }: MrzKeyPanelProps): ReactElement {
         submitBehavior="blurAndSubmit"
         onFocus={() => setFocusedField('expiryDate')}
       />
+      {isScanned && scanButton}
       {documentType === 'national_id' && (
         <PillButton
           variant="text"

@@ -24,22 +24,28 @@ function getSignatureFinding({ checks }: InspectedDocument): Finding {
   return checks.isIssuerTrusted ? 'signature_trusted' : 'signature_untrusted';
 }
 
+/** A forger can sign altered data again, so matching hashes count only under a trusted signer. */
 function getHashFinding({ checks }: InspectedDocument): Finding {
   if (!checks.areHashesValid) return 'hashes_invalid';
-  return checks.isSignatureValid ? 'hashes_valid' : 'hashes_unproven';
+  return checks.isIssuerTrusted ? 'hashes_valid' : 'hashes_unproven';
 }
 
-/** A forger can put a key of their own in a chip, so a proof counts only under a trusted signature. */
-function getCloneFinding({ chipAuthenticity, chipRead, checks }: InspectedDocument): Finding {
+/** A forger can put a key of their own in a chip, so a proof counts only on a genuine document. */
+function getCloneFinding({ chipAuthenticity, chipRead, passiveAuth }: InspectedDocument): Finding {
   if (chipAuthenticity !== 'passed') return `clone_${chipAuthenticity}`;
   const { method } = chipRead.cloneCheck;
-  const isKeyTrusted = checks.isSignatureValid && checks.isIssuerTrusted;
-  return isKeyTrusted && method !== 'none' && method !== 'incomplete'
+  return passiveAuth === 'genuine' && method !== 'none' && method !== 'incomplete'
     ? `clone_${method}`
     : 'clone_unproven';
 }
 
-/** What the signature, the hashes and the clone check each showed. */
+/** What the signature, the hashes and the clone check each showed, with failures first. */
 export function listFindings(document: InspectedDocument): Finding[] {
-  return [getSignatureFinding(document), getHashFinding(document), getCloneFinding(document)];
+  const findings = [
+    getSignatureFinding(document),
+    getHashFinding(document),
+    getCloneFinding(document),
+  ];
+  const failures = findings.filter((finding) => findingTones[finding] === 'danger');
+  return [...new Set([...failures, ...findings])];
 }

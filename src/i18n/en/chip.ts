@@ -37,6 +37,7 @@ export const chip = {
     useAlternative: 'I meant {{date}}',
     expiredWarning: 'This document has expired. You can still read its chip.',
     scan: { national_id: 'Scan the back instead', passport: 'Scan the photo page' },
+    scanAgain: 'Scan again',
     typeDetails: 'Type the document details',
     useCan: 'Use the 6-digit number',
     problems: {
@@ -255,7 +256,7 @@ export const chip = {
       },
       hashes_unproven: {
         title: 'Changes cannot be ruled out',
-        body: 'Without a valid signature there is nothing to compare with',
+        body: 'The data matches a signature that is not confirmed',
       },
       clone_active_authentication: {
         title: 'Original chip',
@@ -271,7 +272,7 @@ export const chip = {
       },
       clone_unproven: {
         title: 'Copy check not conclusive',
-        body: 'The chip answered correctly, but that counts only when the issuer’s signature is confirmed',
+        body: 'The chip answered correctly, but that counts only when the other checks pass',
       },
       clone_not_supported: {
         title: 'No copy check on this chip',

@@ -39,6 +39,7 @@ export const chip: typeof english = {
     useAlternative: 'Quería decir {{date}}',
     expiredWarning: 'Este documento ha caducado. Aun así puedes leer su chip.',
     scan: { national_id: 'Escanear el reverso', passport: 'Escanear la página' },
+    scanAgain: 'Volver a escanear',
     typeDetails: 'Escribir los datos',
     useCan: 'Usar el número de 6 cifras',
     problems: {
@@ -269,7 +270,7 @@ export const chip: typeof english = {
       },
       hashes_unproven: {
         title: 'No se pueden descartar cambios',
-        body: 'Sin una firma válida no hay con qué comparar',
+        body: 'Los datos coinciden con una firma sin confirmar',
       },
       clone_active_authentication: {
         title: 'Chip original',
@@ -285,7 +286,7 @@ export const chip: typeof english = {
       },
       clone_unproven: {
         title: 'Prueba anticopia no concluyente',
-        body: 'El chip respondió bien, pero eso solo cuenta si se confirma la firma del emisor',
+        body: 'El chip respondió bien, pero eso solo cuenta si supera las demás pruebas',
       },
       clone_not_supported: {
         title: 'Chip sin prueba anticopia',

@@ -40,21 +40,6 @@ export type ChipEvent =
   | { type: 'retried' }
   | { type: 'scan_closed' };
 
-/** After these the session keeps its bytes, and the next attempt resumes at their offset. */
-const resumableFailures: ScanFailure[] = [
-  'cancelled',
-  'nfc_disabled',
-  'nfc_busy',
-  'no_tag',
-  'tag_lost',
-  'secure_channel_error',
-  'not_a_document',
-];
-
-export function isResumable(failure: ScanFailure): boolean {
-  return resumableFailures.includes(failure);
-}
-
 function applyScanEvent(
   { documentType, fraction }: ScanStatus,
   event: ChipEvent,
@@ -65,12 +50,7 @@ function applyScanEvent(
     case 'key_rejected':
       return { phase: 'entering_key', rejection: event.rejection };
     case 'failed':
-      return {
-        phase: 'interrupted',
-        documentType,
-        failure: event.failure,
-        fraction: isResumable(event.failure) ? fraction : 0,
-      };
+      return { phase: 'interrupted', documentType, failure: event.failure, fraction };
     case 'inspected':
       return { phase: 'inspected', documentType, ...event.inspection };
     case 'scan_closed':

@@ -2,7 +2,7 @@ import type { ChipKey } from '../../emrtd/chipRead';
 import type { ChipReadAttemptOptions, ChipReadFailure } from '../../ports/chipReader';
 import type { Services } from '../../ports/services';
 import type { KeyDocumentType } from '../../services/chip-key/documentNumber';
-import { isResumable, type ChipEvent } from './chipFlow';
+import type { ChipEvent } from './chipFlow';
 import type { ChipJob } from './chipJob';
 import { inspectRead } from './inspectRead';
 
@@ -45,7 +45,7 @@ export function createChipScan(
     job.purpose === 'read'
       ? { key, needsPortrait: true }
       : { key, needsPortrait: job.needsPortrait, activeAuthChallenge: job.activeAuthChallenge };
-  let session = services.chipReader.createSession(readOptions);
+  const session = services.chipReader.createSession(readOptions);
   let hasFoundTag = false;
   let usesPacePolling = false;
 
@@ -81,9 +81,6 @@ export function createChipScan(
   return {
     async runAttempt() {
       const event = signal.aborted ? undefined : await readAndInspect();
-      if (event?.type === 'failed' && !isResumable(event.failure)) {
-        session = services.chipReader.createSession(readOptions);
-      }
       if (event) report(event);
     },
     cancel: () => controller.abort(),
