@@ -1,5 +1,53 @@
-import type { SectionProps } from './controls';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
-export function FaceSection(_props: SectionProps): null {
-  return null;
+import { PanelChoice, type SectionProps } from './controls';
+
+export function FaceSection({ standIns }: SectionProps): ReactElement {
+  const { scenario } = standIns.face;
+  const { subject, enrollment, pausedStage } = useStore(scenario);
+
+  return (
+    <>
+      <PanelChoice
+        label="The selfie shows"
+        options={{
+          'The holder': 'holder',
+          'Another person': 'other_person',
+          'A still photo': 'still_photo',
+          Nobody: 'no_face',
+          'Two faces': 'multiple_faces',
+          'Too far': 'too_far',
+          'Too close': 'too_close',
+          'Off centre': 'off_center',
+          'Turned away': 'turned_away',
+          'Too dark': 'too_dark',
+        }}
+        value={subject}
+        onChange={(value) => scenario.setState({ subject: value })}
+      />
+      <PanelChoice
+        label="Pause the selfie at"
+        options={{
+          Never: 'none',
+          'Hold still': 'hold_still',
+          Blink: 'close_eyes',
+          'Open eyes': 'open_eyes',
+        }}
+        value={pausedStage}
+        onChange={(value) => scenario.setState({ pausedStage: value })}
+      />
+      <PanelChoice
+        label="Face models"
+        options={{
+          Work: 'succeeds',
+          'Keep loading': 'pending',
+          'Find no face in the portrait': 'no_face',
+          Fail: 'model_failure',
+        }}
+        value={enrollment}
+        onChange={(value) => scenario.setState({ enrollment: value })}
+      />
+    </>
+  );
 }
