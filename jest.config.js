@@ -15,7 +15,7 @@ const esModulePackages = [
 const sharedOptions = {
   testEnvironment: '<rootDir>/test/support/environment.js',
   transformIgnorePatterns: [`/node_modules/(?!${esModulePackages.join('|')})`],
-  testPathIgnorePatterns: ['/node_modules/'],
+  moduleNameMapper: { '\\.(css|onnx)$': '<rootDir>/test/support/assetStub.js' },
 };
 
 // Jest runs CommonJS, so `import()` becomes `require()`.

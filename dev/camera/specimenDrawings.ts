@@ -11,6 +11,9 @@ export interface Drawing {
 const CARD_SIZE = { width: 856, height: 540 };
 const PASSPORT_SIZE = { width: 1250, height: 880 };
 
+const CARD_VALUE_SIZE = 23;
+const PASSPORT_VALUE_SIZE = 30;
+
 const INK = '#14171f';
 const NAVY = '#002887';
 const PALE_BLUE = '#dbe4f7';
@@ -27,10 +30,10 @@ function drawSheet(canvas: SceneCanvas, size: Size): void {
   canvas.fillBox({ x: 0, y: 0, ...size }, '#f6f8fd', 28);
 }
 
-function drawFields(canvas: SceneCanvas, fields: Field[]): void {
+function drawFields(canvas: SceneCanvas, valueSize: number, fields: Field[]): void {
   for (const [label, value, x, y] of fields) {
-    canvas.drawText(label, { x, y: y - 33 }, 14, '#566378');
-    canvas.drawText(value, { x, y }, 27, INK);
+    canvas.drawText(label, { x, y: y - valueSize }, 13, '#566378');
+    canvas.drawText(value, { x, y }, valueSize, INK);
   }
 }
 
@@ -52,27 +55,30 @@ export function drawPortrait(canvas: SceneCanvas): void {
   canvas.strokePath('M45 57l-1.5 5h3M39.5 66.5q5.5 4 11 0', '#b9775c', 1.2);
 }
 
+/** The fields of both sides are where the DNI 4.0 has them. */
 export const idCardFront: Drawing = {
   size: CARD_SIZE,
   draw(canvas) {
     drawSheet(canvas, CARD_SIZE);
-    canvas.fillBox({ x: 16, y: 16, width: 824, height: 76 }, PALE_BLUE, 16);
-    canvas.drawText('ESPAÑA · ESPECIMEN', { x: 40, y: 50 }, 26, NAVY);
-    canvas.drawText('DOCUMENTO NACIONAL DE IDENTIDAD', { x: 40, y: 78 }, 17, NAVY);
-    canvas.drawPlaced({ x: 36, y: 150 }, 2.9, () => drawPortrait(canvas));
-    canvas.drawText(`DNI ${specimenHolder.personalNumber}`, { x: 330, y: 134 }, 32, INK);
-    drawFields(canvas, [
-      ['APELLIDOS', specimenHolder.surname, 330, 196],
-      ['NOMBRE', specimenHolder.givenNames, 330, 256],
-      ['SEXO', 'F', 330, 316],
-      ['NACIONALIDAD', 'ESP', 430, 316],
-      ['NACIMIENTO', printedBirthDate, 640, 316],
-      ['EMISIÓN', '02 06 2021', 330, 376],
-      ['VALIDEZ', formatPrintedDate(specimenIdCard.expiryDate, '20'), 530, 376],
-      ['NUM SOPORTE', specimenIdCard.documentNumber, 330, 436],
+    canvas.fillBox({ x: 14, y: 14, width: 828, height: 76 }, PALE_BLUE, 16);
+    canvas.drawText('ESPECIMEN', { x: 40, y: 62 }, 24, NAVY);
+    canvas.drawText('REINO DE ESPAÑA', { x: 274, y: 58 }, 38, NAVY);
+    canvas.drawText('DOCUMENTO NACIONAL DE IDENTIDAD', { x: 274, y: 83 }, 19, NAVY);
+    canvas.drawPlaced({ x: 28, y: 137 }, 3.1, () => drawPortrait(canvas));
+    canvas.drawText('DNI', { x: 340, y: 126 }, 18, INK);
+    canvas.drawText(specimenHolder.personalNumber, { x: 380, y: 130 }, 42, INK);
+    drawFields(canvas, CARD_VALUE_SIZE, [
+      ['APELLIDOS', specimenHolder.surname, 338, 177],
+      ['NOMBRE', specimenHolder.givenNames, 338, 252],
+      ['SEXO', 'F', 338, 302],
+      ['NACIONALIDAD', 'ESP', 446, 302],
+      ['NACIMIENTO', printedBirthDate, 678, 302],
+      ['EMISIÓN', '02 06 2021', 338, 351],
+      ['VALIDEZ', formatPrintedDate(specimenIdCard.expiryDate, '20'), 504, 351],
+      ['NUM SOPORTE', specimenIdCard.documentNumber, 338, 402],
     ]);
-    drawSignature(canvas, { x: 400, y: 510 });
-    canvas.drawText(specimenIdCard.can, { x: 686, y: 500 }, 34, INK);
+    drawSignature(canvas, { x: 390, y: 480 });
+    canvas.drawText(specimenIdCard.can, { x: 670, y: 477 }, 36, INK);
   },
 };
 
@@ -81,14 +87,14 @@ export const idCardBack: Drawing = {
   draw(canvas) {
     drawSheet(canvas, CARD_SIZE);
     canvas.fillBox({ x: 70, y: 130, width: 124, height: 104 }, '#d9bd72', 16);
-    drawFields(canvas, [
-      ['DOMICILIO', 'C. EJEMPLO 12', 260, 74],
-      ['', 'MADRID', 260, 110],
-      ['LUGAR DE NACIMIENTO', 'SEVILLA', 260, 210],
-      ['HIJO/A DE', 'JUAN / CARMEN', 260, 300],
+    drawFields(canvas, CARD_VALUE_SIZE, [
+      ['DOMICILIO', 'C. EJEMPLO 12', 240, 58],
+      ['', 'MADRID', 240, 84],
+      ['LUGAR DE NACIMIENTO', 'SEVILLA', 240, 205],
+      ['HIJO/A DE', 'JUAN / CARMEN', 240, 303],
     ]);
     specimenIdCard.mrzLines.forEach((line, index) => {
-      canvas.drawMonospacedText(line, { x: 47, y: 408 + index * 44 }, 32, 25.4);
+      canvas.drawMonospacedText(line, { x: 42, y: 392 + index * 43 }, 32, 25.4);
     });
   },
 };
@@ -100,7 +106,7 @@ export const passportPage: Drawing = {
     canvas.fillBox({ x: 16, y: 16, width: 1218, height: 84 }, PALE_BLUE, 16);
     canvas.drawText('PASAPORTE · PASSPORT · ESPECIMEN', { x: 48, y: 70 }, 32, NAVY);
     canvas.drawPlaced({ x: 48, y: 170 }, 3.7, () => drawPortrait(canvas));
-    drawFields(canvas, [
+    drawFields(canvas, PASSPORT_VALUE_SIZE, [
       ['PASAPORTE / PASSPORT NO.', specimenPassport.documentNumber, 920, 170],
       ['APELLIDOS / SURNAME', specimenHolder.surname, 430, 220],
       ['NOMBRE / GIVEN NAMES', specimenHolder.givenNames, 430, 300],

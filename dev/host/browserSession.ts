@@ -25,7 +25,10 @@ async function pickFile(): Promise<Uint8Array | undefined> {
   return file && new Uint8Array(await file.arrayBuffer());
 }
 
-/** `?panel=off` shows the app alone. Browser tests reach the session as `window.sigilo`. */
+/**
+ * `?link=` is the link that launches the app, and `?panel=off` shows the app alone. Browser tests
+ * reach the session as `window.sigilo`.
+ */
 export async function startBrowserSession(): Promise<DevSession> {
   await LoadSkiaWeb({ locateFile: (fileName: string) => `/${fileName}` });
   const standIns = createStandIns({
@@ -38,10 +41,12 @@ export async function startBrowserSession(): Promise<DevSession> {
     disk: localStorage,
   });
   standIns.device.scenario.setState({ languageTags: [...navigator.languages] });
+  const query = new URLSearchParams(location.search);
+  standIns.verify.scenario.setState({ initialLink: query.get('link') });
   const session = {
     standIns,
     stores: createAppStores(standIns.services),
-    hasPanel: new URLSearchParams(location.search).get('panel') !== 'off',
+    hasPanel: query.get('panel') !== 'off',
   };
   Object.assign(window, { sigilo: session });
   return session;

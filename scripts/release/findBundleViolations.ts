@@ -9,7 +9,8 @@ const forbiddenTexts = [
   specimenHolder.personalNumber,
   specimenIdCard.documentNumber,
   specimenPassport.documentNumber,
-  'PRIVATE KEY-----',
+  'Sigilo test key',
+  'Sigilo Test CSCA',
 ];
 
 export interface ExportedBundle {

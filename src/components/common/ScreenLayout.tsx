@@ -3,6 +3,7 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { ScreenHeader, type HeaderButton, type StepProgress } from './ScreenHeader';
 
 interface ScreenLayoutProps {
@@ -28,6 +29,7 @@ export function ScreenLayout({
   children,
 }: ScreenLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { scrollViewRef, contentRef } = useFocusedInputScroll();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
 
@@ -42,11 +44,14 @@ export function ScreenLayout({
           <View className="flex-1">{children}</View>
         ) : (
           <ScrollView
+            ref={scrollViewRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ flexGrow: 1 }}
           >
-            <View className="w-full max-w-content grow gap-3 self-center p-4">{children}</View>
+            <View ref={contentRef} className="w-full max-w-content grow gap-3 self-center p-4">
+              {children}
+            </View>
           </ScrollView>
         )}
         {footer ? (

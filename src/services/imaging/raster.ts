@@ -1,4 +1,4 @@
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas, SkData, SkImage } from '@shopify/react-native-skia';
 
 import type { SkiaApi } from '../../ports/skia';
 import type { Matrix3, Size } from './geometry';
@@ -27,7 +27,7 @@ export function getImageSize(image: SkImage): Size {
 
 /** Decodes `bytes`, applying the EXIF orientation. The caller disposes the image. */
 export function decodeImage(skia: SkiaApi, bytes: Uint8Array): SkImage {
-  const data = skia.Data.fromBytes(bytes);
+  const data = createData(skia, bytes);
   const image = skia.Image.MakeImageFromEncoded(data);
   data.dispose();
   if (!image) throw new ImageDecodeError(bytes.length);
@@ -37,7 +37,7 @@ export function decodeImage(skia: SkiaApi, bytes: Uint8Array): SkImage {
 /** The caller disposes the image. */
 export function createImageFromPixels(skia: SkiaApi, pixels: RgbaPixels): SkImage {
   const { width, height } = pixels;
-  const data = skia.Data.fromBytes(pixels.data);
+  const data = createData(skia, pixels.data);
   const image = skia.Image.MakeImage(getRgbaInfo(pixels), data, width * 4);
   data.dispose();
   if (!image) throw new Error(`Skia could not create an image of ${width}×${height} pixels`);
@@ -97,6 +97,11 @@ export function encodeJpeg(image: SkImage, quality: number): Uint8Array {
 /** A `data:` URI for React Native's `Image`, so that showing a picture writes no file. */
 export function encodeJpegDataUri(image: SkImage, quality: number): string {
   return `data:image/jpeg;base64,${image.encodeToBase64(IMAGE_FORMAT_JPEG, quality)}`;
+}
+
+/** Native Skia copies a view's whole buffer, whatever its offset and length. */
+function createData(skia: SkiaApi, bytes: Uint8Array): SkData {
+  return skia.Data.fromBytes(bytes.length === bytes.buffer.byteLength ? bytes : bytes.slice());
 }
 
 function getRgbaInfo({ width, height }: Size): Size & { colorType: number; alphaType: number } {
