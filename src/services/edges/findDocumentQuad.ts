@@ -1,4 +1,4 @@
-import type { Quad, Size } from '../imaging/geometry';
+import { getBoxCorners, getDistance, type Quad, type Size } from '../imaging/geometry';
 import type { RgbaPixels } from '../imaging/raster';
 import { createEdgeMap, type EdgeMap } from './edgeMap';
 import {
@@ -8,7 +8,7 @@ import {
   mergeChannelGradients,
 } from './gradients';
 import { accumulateVotes, findPeaks, selectLines } from './houghTransform';
-import { getPositionOnLine, intersectLines, type Line } from './line';
+import { getPositionOnLine, getVisibleRange, intersectLines, type Line } from './line';
 import { measureSupport, refineLine, type SupportedLine } from './lineSupport';
 import { getCornerSines, isInsideQuad, mapQuad, shiftQuad } from './polygon';
 import { createCornerTable, findBestQuad, type QuadCandidate } from './quadSearch';
@@ -16,8 +16,9 @@ import { createCornerTable, findBestQuad, type QuadCandidate } from './quadSearc
 /** The long side, in pixels, for which the search's lengths are chosen. */
 export const THUMBNAIL_LONG_SIDE = 256;
 
-const MIN_COVERAGE = 0.7;
-const MIN_SCORE = 40;
+const MIN_COVERAGE = 0.6;
+const MIN_SCORE = 10;
+const SHARED_CORNER_DISTANCE = 7;
 
 /** A computation that yields wherever its caller may pause it. */
 type Steps<Result> = Generator<void, Result, void>;
@@ -25,7 +26,7 @@ type Steps<Result> = Generator<void, Result, void>;
 /** Finds a document's outline in a thumbnail: the four straight edges that best enclose one. */
 export function* findDocumentQuad(thumbnail: RgbaPixels): Steps<Quad | undefined> {
   const edgeMap = yield* findEdges(thumbnail);
-  const lines = yield* findLines(edgeMap);
+  const lines = yield* findLines(thumbnail, edgeMap);
   const corners = createCornerTable(lines, edgeMap);
   let best: QuadCandidate | undefined;
   for (let index = 0; index < lines.length; index++) {
@@ -49,7 +50,7 @@ function* findEdges(thumbnail: RgbaPixels): Steps<EdgeMap> {
   return createEdgeMap(gradients);
 }
 
-function* findLines(edgeMap: EdgeMap): Steps<SupportedLine[]> {
+function* findLines(thumbnail: RgbaPixels, edgeMap: EdgeMap): Steps<SupportedLine[]> {
   yield;
   const accumulator = accumulateVotes(edgeMap);
   yield;
@@ -58,7 +59,8 @@ function* findLines(edgeMap: EdgeMap): Steps<SupportedLine[]> {
   const lines: SupportedLine[] = [];
   for (const line of selectLines(peaks, accumulator, edgeMap)) {
     yield;
-    lines.push(measureSupport(edgeMap, line));
+    const refined = refineLine(edgeMap, line, getVisibleRange(line, edgeMap));
+    lines.push(measureSupport(thumbnail, edgeMap, refined));
   }
   return lines;
 }
@@ -95,9 +97,18 @@ function orderCorners(quad: Quad): Quad {
   return shiftQuad(clockwise, rightwardRatios.indexOf(Math.max(...rightwardRatios)));
 }
 
+/**
+ * In a scan that is already cropped, the best quad is a part of the document: the portrait, which is
+ * off centre, or a band or one of two cards, which shares corners with the image.
+ */
 function isPlausibleDocument(quad: Quad, { width, height }: Size): boolean {
+  const imageCorners = getBoxCorners({ x: 0, y: 0, width, height });
+  const sharedCorners = quad.filter(
+    (corner, index) => getDistance(corner, imageCorners[index]) <= SHARED_CORNER_DISTANCE,
+  );
   return (
     getCornerSines(quad).every((sine) => sine > 0) &&
-    isInsideQuad({ x: width / 2, y: height / 2 }, quad)
+    isInsideQuad({ x: width / 2, y: height / 2 }, quad) &&
+    sharedCorners.length < 2
   );
 }

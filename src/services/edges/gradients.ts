@@ -6,7 +6,7 @@ export const CHANNEL_WEIGHTS = [
   [1, 2, 1],
   // Weighted up, because a pale card on a pale table differs from it mostly in hue.
   [5, -5, 0],
-  [-2, -2, 4],
+  [-3, -3, 6],
 ] as const;
 
 /** The gradient of a step of one grey level: the luma weights times Sobel's gain of 4. */

@@ -2,14 +2,14 @@ import { ANGLE_COUNT, getAngleDifference, type EdgeMap } from './edgeMap';
 import { createLine, getSignedDistance, type Line } from './line';
 
 /** A pixel votes only for lines within this many degrees of its own direction. */
-const VOTE_SPREAD = 4;
+const VOTE_SPREAD = 6;
 const MIN_VOTE_COUNT = 9;
 const DUPLICATE_ANGLE = 6;
 const DUPLICATE_DISTANCE = 3;
 /** Rows of print give many parallel lines, which would crowd out the document's short sides. */
-const MAX_PARALLEL_LINE_COUNT = 18;
+const MAX_PARALLEL_LINE_COUNT = 28;
 const PARALLEL_ANGLE = 25;
-const MAX_LINE_COUNT = 44;
+const MAX_LINE_COUNT = 60;
 
 /** Offsets are measured from the image's centre, which keeps a line's peak compact. */
 export interface Accumulator {

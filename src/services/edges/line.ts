@@ -1,7 +1,7 @@
-import type { Point } from '../imaging/geometry';
+import type { Point, Size } from '../imaging/geometry';
 import { ANGLE_COUNT, type EdgeMap } from './edgeMap';
 
-const ANGLE_TOLERANCE = 14;
+const ANGLE_TOLERANCE = 20;
 
 /** The points whose dot product with the unit normal is `offset`. Pixel centres are integers. */
 export interface Line {
@@ -19,6 +19,8 @@ export interface LineSample extends Point {
   strength: number;
 }
 
+export type PositionRange = readonly [start: number, end: number];
+
 export function createLine(angle: number, offset: number): Line {
   const radians = (angle * Math.PI) / ANGLE_COUNT;
   return { angle, normalX: Math.cos(radians), normalY: Math.sin(radians), offset };
@@ -33,6 +35,14 @@ export function getPositionOnLine(line: Line, { x, y }: Point): number {
   return y * line.normalX - x * line.normalY;
 }
 
+/** Whole positions that include all of `line` that is inside an image of `size`. */
+export function getVisibleRange(line: Line, { width, height }: Size): PositionRange {
+  const middle = Math.round(getPositionOnLine(line, { x: width / 2, y: height / 2 }));
+  const extent = width * Math.abs(line.normalY) + height * Math.abs(line.normalX);
+  const radius = Math.ceil(extent / 2) + 1;
+  return [middle - radius, middle + radius];
+}
+
 export function intersectLines(first: Line, second: Line): Point {
   const determinant = first.normalX * second.normalY - first.normalY * second.normalX;
   return {
@@ -41,17 +51,18 @@ export function intersectLines(first: Line, second: Line): Point {
   };
 }
 
-/** At each whole position from `start` to `end`, the best edge pixel within `reach` of the line. */
+/** At each whole position from `start` to `end`, the best edge pixel within a pixel of the line. */
 export function sampleLine(
   { width, height, strengths, angles }: EdgeMap,
   { angle, normalX, normalY, offset }: Line,
-  [start, end]: readonly [number, number],
-  reach: number,
+  [start, end]: PositionRange,
 ): LineSample[] {
   const samples: LineSample[] = [];
   for (let position = Math.ceil(start); position <= end; position++) {
     let best: LineSample | undefined;
-    for (let distance = offset - reach; distance <= offset + reach + 0.5; distance++) {
+    for (let step = -1; step <= 1; step++) {
+      const distance = offset + step;
+      // One too large, so that `| 0` rounds a coordinate just outside the image the right way.
       const x = (distance * normalX - position * normalY + 1.5) | 0;
       const y = (distance * normalY + position * normalX + 1.5) | 0;
       if (x < 1 || y < 1 || x > width || y > height) continue;

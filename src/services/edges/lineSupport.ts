@@ -1,6 +1,10 @@
+import type { RgbaPixels } from '../imaging/raster';
 import type { EdgeMap } from './edgeMap';
-import { fitLine, getPositionOnLine, sampleLine, type Line } from './line';
+import { fitLine, getVisibleRange, sampleLine, type Line, type PositionRange } from './line';
+import { measureContrast } from './lineContrast';
 
+/** What an edge counts for with no contrast at all, as a white card has on a white table. */
+const MIN_CONTRAST_WEIGHT = 0.55;
 const MIN_FIT_SAMPLE_COUNT = 12;
 
 /** A line with a running total of the edge strength along it. */
@@ -9,16 +13,14 @@ export interface SupportedLine extends Line {
   totals: Float32Array;
 }
 
-export function measureSupport(edgeMap: EdgeMap, line: Line): SupportedLine {
-  const { width, height } = edgeMap;
-  const middle = getPositionOnLine(line, { x: width / 2, y: height / 2 });
-  const radius = Math.ceil(
-    (width * Math.abs(line.normalY) + height * Math.abs(line.normalX)) / 2 + 1,
-  );
-  const firstPosition = Math.round(middle) - radius;
-  const totals = new Float32Array(2 * radius + 1);
-  for (const sample of sampleLine(edgeMap, line, [firstPosition, firstPosition + 2 * radius], 1)) {
-    totals[sample.position - firstPosition] = sample.strength;
+export function measureSupport(pixels: RgbaPixels, edgeMap: EdgeMap, line: Line): SupportedLine {
+  const [firstPosition, lastPosition] = getVisibleRange(line, edgeMap);
+  const totals = new Float32Array(lastPosition - firstPosition + 1);
+  const contrasts = measureContrast(pixels, line, firstPosition, totals.length);
+  for (const sample of sampleLine(edgeMap, line, [firstPosition, lastPosition])) {
+    const index = sample.position - firstPosition;
+    const weight = MIN_CONTRAST_WEIGHT + (1 - MIN_CONTRAST_WEIGHT) * contrasts[index];
+    totals[index] = weight * sample.strength;
   }
   for (let index = 1; index < totals.length; index++) totals[index] += totals[index - 1];
   return { ...line, firstPosition, totals };
@@ -35,7 +37,7 @@ function getTotal({ firstPosition, totals }: SupportedLine, position: number): n
 }
 
 /** Fits `line` to the edge pixels in `range`, with less error than the Hough transform's cells. */
-export function refineLine(edgeMap: EdgeMap, line: Line, range: readonly [number, number]): Line {
-  const samples = sampleLine(edgeMap, line, range, 1);
+export function refineLine(edgeMap: EdgeMap, line: Line, range: PositionRange): Line {
+  const samples = sampleLine(edgeMap, line, range);
   return samples.length < MIN_FIT_SAMPLE_COUNT ? line : fitLine(samples);
 }

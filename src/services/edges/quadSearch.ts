@@ -14,7 +14,7 @@ const OVERSHOOT_LENGTH = 12;
 const OVERSHOOT_PENALTY = 1;
 const MIN_SIDE_COVERAGE = 0.4;
 /** The coverage at which a side adds nothing to the score. Gravel and grass reach about this. */
-const NEUTRAL_COVERAGE = 0.5;
+const NEUTRAL_COVERAGE = 0.6;
 /** From a passport page (1.42) to an ID card (1.59), with room for perspective. */
 const MIN_ASPECT_RATIO = 1.3;
 const MAX_ASPECT_RATIO = 1.75;

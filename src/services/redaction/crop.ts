@@ -32,6 +32,11 @@ export interface Crop {
   matrix: Matrix3;
 }
 
+export interface UprightView extends Crop {
+  /** Anticlockwise quarter turns. */
+  turnCount: number;
+}
+
 export function getWholeImageQuad(image: SkImage): Quad {
   return getBoxCorners({ x: 0, y: 0, ...getImageSize(image) });
 }
@@ -61,6 +66,16 @@ function estimateDocumentSize(quad: Quad, photoSize: Size): Size {
 /** Turns the page a quarter turn clockwise. */
 export function rotateQuad(quad: Quad): Quad {
   return shiftQuad(quad, 3);
+}
+
+/** The whole photo, turned by quarter turns so that the page in `quad` is nearest to upright. */
+export function getUprightView(quad: Quad, photoSize: Size): UprightView {
+  const topAngle = Math.atan2(quad[1].y - quad[0].y, quad[1].x - quad[0].x);
+  const turnCount = (Math.round(topAngle / (Math.PI / 2)) + 4) % 4;
+  const { width, height } = photoSize;
+  const size = turnCount % 2 === 0 ? photoSize : { width: height, height: width };
+  const photoQuad = shiftQuad(getBoxCorners({ x: 0, y: 0, width, height }), turnCount);
+  return { quad: photoQuad, size, matrix: createRectifyingMatrix(photoQuad, size), turnCount };
 }
 
 /** Moves a corner, inside the photo. Returns `quad` itself if the move would fold or collapse it. */

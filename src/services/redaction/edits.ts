@@ -36,9 +36,7 @@ export function setRegionsHidden(edits: Edits, ids: readonly number[], isHidden:
 export function applyPreset(edits: Edits, presetName: PresetName): Edits {
   if (presetName === 'custom') return { ...edits, presetName };
   const fields = edits.regions.filter((region) => isNamedField(region.label));
-  const hiddenFields = fields.filter(
-    ({ label }) => isNamedField(label) && isHiddenByPreset(presetName, label),
-  );
+  const hiddenFields = fields.filter(({ label }) => isHiddenByPreset(presetName, label));
   const regions = hideWithRepeats(revealWithRepeats(edits.regions, fields), hiddenFields);
   return { regions, presetName };
 }
@@ -61,7 +59,7 @@ export function drawRegion(edits: Edits, sideName: SideName, crop: Crop, box: Bo
   return { regions: [...regions, drawn], presetName };
 }
 
-function isMostlyCovered(box: Box, cover: Box): boolean {
+export function isMostlyCovered(box: Box, cover: Box): boolean {
   return getIntersectionArea(box, cover) >= COVERED_AREA_RATIO * box.width * box.height;
 }
 

@@ -1,4 +1,4 @@
-import type { NamedField } from './region';
+import type { NamedField, RegionLabel } from './region';
 
 export const presetNames = ['landlord', 'hotel', 'carRental', 'custom'] as const;
 export type PresetName = (typeof presetNames)[number];
@@ -31,6 +31,6 @@ const hiddenFieldsByPreset: Record<PresetName, readonly NamedField[]> = {
   custom: DEFAULT_HIDDEN_FIELDS,
 };
 
-export function isHiddenByPreset(presetName: PresetName, field: NamedField): boolean {
-  return hiddenFieldsByPreset[presetName].includes(field);
+export function isHiddenByPreset(presetName: PresetName, label: RegionLabel): boolean {
+  return hiddenFieldsByPreset[presetName].some((field) => field === label);
 }

@@ -1,17 +1,25 @@
 import type { Suggestion } from '../../ports/textDetector';
 import { getIntersectionArea, type Box } from '../imaging/geometry';
 import type { Crop } from './crop';
-import { countFreeRegions, getNextRegionId, type Edits } from './edits';
+import { countFreeRegions, getNextRegionId, isMostlyCovered, type Edits } from './edits';
 import { isHiddenByPreset } from './presets';
-import { isNamedField, mapBoxToPhoto, placeRegions, type Region, type SideName } from './region';
+import {
+  isNamedField,
+  mapBoxToPhoto,
+  placeRegions,
+  type PlacedRegion,
+  type Region,
+  type SideName,
+} from './region';
 import { findVisibleRepeats } from './repeats';
 
 /** Plain text never uses up the last regions of a side, so that the holder can still draw. */
 const RESERVED_REGION_COUNT = 20;
 
 /**
- * Adds the suggestions for one page, hiding the preset's fields and the repeats of hidden values.
- * They replace the side's visible suggestions; hidden and drawn regions always stay.
+ * Adds the suggestions for one page, hiding the preset's fields, what the holder has drawn over and
+ * the repeats of hidden values. They replace the side's visible suggestions; hidden and drawn
+ * regions always stay.
  */
 export function addSuggestions(
   edits: Edits,
@@ -23,14 +31,17 @@ export function addSuggestions(
     (region) => region.sideName !== sideName || region.isHidden || region.label === 'drawn',
   );
   const firstId = getNextRegionId(edits.regions);
-  const added = selectSuggestions(kept, sideName, crop, suggestions).map(
+  const placed = placeRegions(kept, sideName, crop);
+  const covers = placed.filter((region) => region.label === 'drawn' && region.isHidden);
+  const added = selectSuggestions(suggestions, placed, countFreeRegions(kept, sideName)).map(
     ({ box, ...description }, index): Region => ({
       ...description,
       id: firstId + index,
       sideName,
       quad: mapBoxToPhoto(box, crop),
       isHidden:
-        isNamedField(description.label) && isHiddenByPreset(edits.presetName, description.label),
+        isHiddenByPreset(edits.presetName, description.label) ||
+        covers.some((cover) => isMostlyCovered(box, cover.box)),
     }),
   );
   const hidden = [...kept, ...added].filter((region) => region.isHidden);
@@ -43,20 +54,18 @@ export function addSuggestions(
 
 /** The suggestions that are new to the side and fit its limit, named fields first. */
 function selectSuggestions(
-  kept: readonly Region[],
-  sideName: SideName,
-  crop: Crop,
   suggestions: readonly Suggestion[],
+  placed: readonly PlacedRegion[],
+  freeCount: number,
 ): Suggestion[] {
-  const placed = placeRegions(kept, sideName, crop);
   const unseen = suggestions.filter(
     ({ label, box }) =>
       !placed.some((region) => region.label === label && isContained(box, region.box)),
   );
   const fields = unseen.filter(({ label }) => isNamedField(label));
-  const freeCount = countFreeRegions(kept, sideName) - fields.length - RESERVED_REGION_COUNT;
+  const plainTextCount = freeCount - fields.length - RESERVED_REGION_COUNT;
   const plainText = unseen.filter(({ label }) => !isNamedField(label));
-  return [...fields, ...plainText.slice(0, Math.max(0, freeCount))];
+  return [...fields, ...plainText.slice(0, Math.max(0, plainTextCount))];
 }
 
 function isContained(inner: Box, outer: Box): boolean {

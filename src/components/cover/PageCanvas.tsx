@@ -1,0 +1,74 @@
+import type { SkFont } from '@shopify/react-native-skia';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Svg, { G } from 'react-native-svg';
+
+import type { PageEditor } from '../../hooks/cover/usePageEditor';
+import { usePageGestures } from '../../hooks/cover/usePageGestures';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { toViewBox } from '../../services/redaction/viewport';
+import { RegionShapes, SelectionShape } from './RegionShapes';
+import { WatermarkShape } from './WatermarkShape';
+
+const PAGE_MARGIN = 8;
+
+interface PageCanvasProps {
+  editor: PageEditor;
+  pageUri: string;
+  watermarkText: string;
+  watermarkFont: SkFont | undefined;
+}
+
+export function PageCanvas({
+  editor,
+  pageUri,
+  watermarkText,
+  watermarkFont,
+}: PageCanvasProps): ReactElement {
+  const { t } = useTranslation();
+  const [viewSize, onLayout] = useMeasuredSize();
+  const pageSize = editor.side.crop.size;
+  const frame = { imageSize: pageSize, viewSize, margin: PAGE_MARGIN };
+  const { gesture, viewport, dragged } = usePageGestures(editor, frame);
+  const { x, y, width, height } = toViewBox(viewport, { x: 0, y: 0, ...pageSize });
+  const unit = 1 / viewport.scale;
+  const selectionBox = dragged?.box ?? editor.selected?.box;
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('cover.editor.page')}
+        className="mx-2 flex-1 overflow-hidden"
+        onLayout={onLayout}
+      >
+        <Image
+          aria-hidden
+          source={{ uri: pageUri }}
+          fadeDuration={0}
+          style={{ position: 'absolute', left: x, top: y, width, height, borderRadius: 6 }}
+        />
+        <View aria-hidden className="absolute inset-0">
+          <Svg {...viewSize}>
+            <G transform={`translate(${x} ${y}) scale(${viewport.scale})`}>
+              {watermarkFont && (
+                <WatermarkShape font={watermarkFont} text={watermarkText} pageSize={pageSize} />
+              )}
+              <RegionShapes
+                regions={editor.regions}
+                omittedId={dragged?.isSelected ? editor.selected?.id : undefined}
+                unit={unit}
+              />
+              {selectionBox && (
+                <SelectionShape box={selectionBox} isDragged={dragged !== undefined} unit={unit} />
+              )}
+            </G>
+          </Svg>
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,104 @@
+import { useMemo, useState } from 'react';
+
+import { getBoxCenter, type Box } from '../../services/imaging/geometry';
+import { fitBoxToPage } from '../../services/redaction/boxDrag';
+import {
+  countFreeRegions,
+  deleteRegions,
+  drawRegion,
+  getNextRegionId,
+  setRegionBox,
+  setRegionsHidden,
+} from '../../services/redaction/edits';
+import { placeRegions, type PlacedRegion } from '../../services/redaction/region';
+import { findFieldRegions } from '../../services/redaction/repeats';
+import { NO_ZOOM, type Zoom } from '../../services/redaction/viewport';
+import type { CoverSide } from '../../store/cover/coverJob';
+import { useServices } from '../useServices';
+import { useCoverStore } from '../useStores';
+
+const BUTTON_ZOOM_FACTOR = 2.5;
+/** In page pixels. */
+const NEW_BOX_SIZE = { width: 400, height: 100 };
+
+export interface PageEditor {
+  side: CoverSide;
+  regions: PlacedRegion[];
+  selected: PlacedRegion | undefined;
+  isFull: boolean;
+  zoom: Zoom;
+  setZoom: (zoom: Zoom) => void;
+  /** Zooms in on the selected box, or back out. */
+  toggleZoom: () => void;
+  /** Toggles a suggestion's field, selects a drawn box, or with no region deselects. */
+  tapRegion: (region: PlacedRegion | undefined) => void;
+  drawBox: (box: Box) => void;
+  addCenteredBox: () => void;
+  setSelectedBox: (box: Box) => void;
+  deleteSelected: () => void;
+}
+
+/** The selection, zoom and edits of the page on show. */
+export function usePageEditor(side: CoverSide): PageEditor {
+  const { feedback } = useServices();
+  const allRegions = useCoverStore((state) => state.history.present.regions);
+  const applyEdit = useCoverStore((state) => state.applyEdit);
+  const { name, crop } = side;
+  const regions = useMemo(() => placeRegions(allRegions, name, crop), [allRegions, name, crop]);
+  const [selectedId, setSelectedId] = useState<number>();
+  const [view, setView] = useState({ crop, zoom: NO_ZOOM });
+
+  const selected = regions.find((region) => region.id === selectedId);
+  const zoom = view.crop === crop ? view.zoom : NO_ZOOM;
+  const pageCenter = getBoxCenter({ x: 0, y: 0, ...crop.size });
+  const setZoom = (nextZoom: Zoom): void => setView({ crop, zoom: nextZoom });
+
+  function toggleZoom(): void {
+    const center = selected ? getBoxCenter(selected.box) : pageCenter;
+    setZoom(zoom.factor > 1 ? NO_ZOOM : { factor: BUTTON_ZOOM_FACTOR, center });
+  }
+
+  function tapRegion(region: PlacedRegion | undefined): void {
+    if (!region || (region.label === 'drawn' && region.isHidden)) return setSelectedId(region?.id);
+    const ids = findFieldRegions(allRegions, region).map(({ id }) => id);
+    applyEdit((edits) => setRegionsHidden(edits, ids, !region.isHidden));
+    setSelectedId(region.isHidden ? undefined : region.id);
+    feedback.playHaptic('tick');
+  }
+
+  function drawBox(box: Box): void {
+    setSelectedId(getNextRegionId(allRegions));
+    applyEdit((edits) => drawRegion(edits, name, crop, fitBoxToPage(box, crop.size)));
+  }
+
+  function addCenteredBox(): void {
+    const { width, height } = NEW_BOX_SIZE;
+    setZoom(NO_ZOOM);
+    drawBox({ x: pageCenter.x - width / 2, y: pageCenter.y - height / 2, width, height });
+  }
+
+  function setSelectedBox(box: Box): void {
+    if (!selected) return;
+    applyEdit((edits) => setRegionBox(edits, selected.id, crop, fitBoxToPage(box, crop.size)));
+  }
+
+  function deleteSelected(): void {
+    applyEdit((edits) => deleteRegions(edits, ({ id }) => id === selectedId));
+    setSelectedId(undefined);
+  }
+
+  return {
+    side,
+    regions,
+    selected,
+    isFull: countFreeRegions(allRegions, name) <= 0,
+    zoom,
+    setZoom,
+    toggleZoom,
+    tapRegion,
+    drawBox,
+    addCenteredBox,
+    setSelectedBox,
+    deleteSelected,
+  };
+}

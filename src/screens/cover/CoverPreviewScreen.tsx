@@ -1,0 +1,96 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { Notice } from '../../components/common/Notice';
+import { PillButton } from '../../components/common/PillButton';
+import { ScreenLayout } from '../../components/common/ScreenLayout';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { CopyPreview } from '../../components/cover/CopyPreview';
+import { CopyWarnings } from '../../components/cover/CopyWarnings';
+import { ExportProblemDialog } from '../../components/cover/ExportProblemDialog';
+import { useCopyExport } from '../../hooks/cover/useCopyExport';
+import { useCopyReview } from '../../hooks/cover/useCopyReview';
+import { useFlattenedCopy } from '../../hooks/cover/useFlattenedCopy';
+import { useCoverStore } from '../../hooks/useStores';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { exportFormats, type ExportFormat } from '../../services/redaction/exportCopy';
+import { coverProgress } from './coverProgress';
+
+export function CoverPreviewScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const retryDetection = useCoverStore((state) => state.retryDetection);
+  const rendering = useFlattenedCopy();
+  const { regions, uncheckedSides, exposingFields } = useCopyReview();
+  const [format, setFormat] = useState<ExportFormat>('jpeg');
+  const copy = rendering.status === 'ready' ? rendering.copy : undefined;
+  const sharing = useCopyExport(copy, format, uncheckedSides.length > 0);
+
+  const footer =
+    rendering.status === 'failed' ? (
+      <PillButton label={t('common.tryAgain')} onPress={rendering.retry} />
+    ) : (
+      <>
+        <SegmentedControl
+          label={t('cover.preview.format')}
+          options={exportFormats.map((value) => ({
+            value,
+            label: t(`cover.preview.formats.${value}`),
+          }))}
+          value={format}
+          onChange={setFormat}
+        />
+        <PillButton
+          icon="share-variant"
+          label={t('cover.preview.share')}
+          isDisabled={!copy}
+          isBusy={sharing.isBusy}
+          onPress={sharing.requestExport}
+        />
+      </>
+    );
+
+  return (
+    <ScreenLayout
+      title={t('cover.preview.title')}
+      headerButton={{ kind: 'back', onPress: navigation.goBack }}
+      steps={coverProgress.preview}
+      footer={footer}
+    >
+      <CopyWarnings
+        uncheckedSides={uncheckedSides}
+        exposingFields={exposingFields}
+        onRetry={retryDetection}
+      />
+      <CopyPreview rendering={rendering} />
+      {copy &&
+        (regions.some((region) => region.isHidden) ? (
+          <Notice
+            tone="primary"
+            icon="shield-check-outline"
+            message={t('cover.preview.assurance')}
+          />
+        ) : (
+          <Notice
+            tone="warning"
+            title={t('cover.warnings.nothingHidden.title')}
+            message={t('cover.warnings.nothingHidden.body')}
+          />
+        ))}
+      <ConfirmDialog
+        isVisible={sharing.isConfirming}
+        icon="alert-outline"
+        tone="warning"
+        title={t('cover.preview.unchecked.title')}
+        message={t('cover.warnings.checkYourself')}
+        confirmLabel={t('cover.preview.unchecked.confirm')}
+        onConfirm={sharing.confirmExport}
+        onDismiss={sharing.dismissDialog}
+      />
+      {sharing.failedStage && (
+        <ExportProblemDialog stage={sharing.failedStage} onDismiss={sharing.dismissDialog} />
+      )}
+    </ScreenLayout>
+  );
+}

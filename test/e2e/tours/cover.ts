@@ -1,0 +1,128 @@
+import {
+  acceptCrop,
+  drawBox,
+  getFieldSwitch,
+  nameRecipient,
+  openCapture,
+  openEditor,
+  openPreview,
+  shareCopy,
+  startDrag,
+  takePhoto,
+} from '../support/coverSteps';
+import type { Tour } from '../support/tour';
+
+export const tours: Record<string, Tour> = {
+  async 'both sides, with the real models'(app, capture) {
+    await openCapture(app);
+    await capture('capture');
+    await takePhoto(app);
+    await capture('crop');
+    await app.setScenario('camera', { scene: 'idCardBack' });
+    await app.pressButton(app.t('cover.crop.addBack'));
+    await takePhoto(app);
+    await acceptCrop(app);
+    await getFieldSwitch(app, 'mrz').waitFor();
+    await capture('editor-back');
+    await app.getControl('radio', app.t('cover.sides.front')).click();
+    await app.getControl('radio', app.t('cover.presets.carRental')).click();
+    await capture('editor');
+    await app.pressButton(app.t('cover.editor.preview'));
+    await capture('recipient');
+    await nameRecipient(app);
+    await app.getControl('img', app.t('cover.preview.image')).waitFor();
+    await capture('preview');
+    await shareCopy(app);
+    await capture('result');
+  },
+
+  async 'cropping and drawing'(app, capture) {
+    await app.setScenario('cover', { detector: 'fixed' });
+    await openEditor(app);
+    await drawBox(app, [0.1, 0.12], [0.5, 0.24]);
+    await getFieldSwitch(app, 'drawn').waitFor();
+    await capture('editor-selected');
+    await app.pressButton(app.t('cover.editor.zoomIn'));
+    await capture('editor-zoomed');
+    await app.pressButton(app.t('cover.editor.crop'));
+    await app.pressButton(app.t('cover.crop.rotate'));
+    await startDrag(
+      app,
+      app.getControl('img', app.t('cover.crop.corners.topLeft')),
+      [0.5, 0.5],
+      [0.3, 0.2],
+    );
+    await capture('crop-magnifier');
+    await app.page.mouse.up();
+    await acceptCrop(app);
+    await app.getControl('switch', app.t('cover.editor.greyscale')).click();
+    await capture('editor-rotated-greyscale');
+    await app.getControl('textbox', app.t('cover.watermark.label')).fill('Hotel 東京');
+    await capture('editor-unprintable');
+    await app.pressButton(app.t('common.back'));
+    await app.getText(app.t('cover.leave.title')).waitFor();
+    await capture('leave');
+  },
+
+  async 'photo problems'(app, capture) {
+    await app.setScenario('camera', { permission: 'blocked' });
+    await app.pressButton(app.t('home.cover.title'));
+    await app.getText(app.t('camera.denied.title')).waitFor();
+    await capture('camera-denied');
+    const problems = {
+      corruptFile: 'unreadable',
+      emptyFile: 'empty',
+      oversizedFile: 'tooManyPixels',
+    };
+    for (const [pickedPhoto, problem] of Object.entries(problems)) {
+      await app.setScenario('cover', { pickedPhoto });
+      await app.pressButton(app.t('cover.capture.chooseFromLibrary'));
+      await app.getText(app.t(`cover.photoProblems.${problem}.title`)).waitFor();
+      await capture(`photo-${problem}`);
+      await app.pressButton(app.t('common.close'));
+    }
+    await app.setScenario('cover', { pickedPhoto: 'empty' });
+    await app.pressButton(app.t('cover.capture.chooseFromLibrary'));
+    await app.getText(app.t('cover.crop.hints.wholePhoto')).waitFor();
+    await capture('crop-no-edges');
+  },
+
+  async 'detection problems'(app, capture) {
+    await app.setScenario('cover', { detector: 'failing' });
+    await openEditor(app);
+    await app.getText(app.t('cover.warnings.failed.front')).waitFor();
+    await capture('editor-detection-failed');
+    await app.setScenario('cover', { detector: 'stalled' });
+    await app.pressButton(app.t('cover.warnings.retry'));
+    await capture('editor-detecting');
+    await openPreview(app);
+    await capture('preview-unchecked');
+    await app.pressButton(app.t('cover.preview.share'));
+    await app.getText(app.t('cover.preview.unchecked.title')).waitFor();
+    await capture('share-unchecked');
+  },
+
+  async 'export problems'(app, capture) {
+    await app.setScenario('cover', { detector: 'fixed', failingPart: 'font' });
+    await openEditor(app);
+    await app.pressButton(app.t('cover.editor.preview'));
+    await nameRecipient(app);
+    await app.getText(app.t('cover.preview.failed.title')).waitFor();
+    await capture('preview-failed');
+    await app.setScenario('cover', { failingPart: 'printer' });
+    await app.pressButton(app.t('common.tryAgain'));
+    await app.getControl('radio', app.t('cover.preview.formats.pdf')).click();
+
+    async function captureFailure(stage: string) {
+      await app.pressButton(app.t('cover.preview.share'));
+      await app.getText(app.t(`cover.exportProblems.${stage}.title`)).waitFor();
+      await capture(`export-${stage}-failed`);
+      await app.pressButton(app.t('common.close'));
+    }
+    await captureFailure('file');
+    await app.setScenario('cover', { failingPart: 'shareSheet' });
+    await captureFailure('share');
+    await app.setScenario('log', { areWritesFailing: true });
+    await captureFailure('log');
+  },
+};
