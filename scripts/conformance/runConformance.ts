@@ -7,6 +7,7 @@ import { protocolRunners } from './protocolRunners';
 import { requestRunners } from './requestRunners';
 import { runVectors } from './runVectors';
 import { signedFileRunners } from './signedFileRunners';
+import { simulatedReadRunner } from './simulatedReadRunner';
 
 runCommand(async () => {
   const { positionals } = parseArgs({ allowPositionals: true });
@@ -14,6 +15,7 @@ runCommand(async () => {
 
   const results = await runVectors(resolveArgumentPath(positionals[0]), [
     ...protocolRunners,
+    simulatedReadRunner,
     ...signedFileRunners,
     ...dataGroupRunners,
     ...activeAuthenticationRunners,

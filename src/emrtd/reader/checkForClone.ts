@@ -74,19 +74,24 @@ async function runBestMethod(
   }
   if (keys.length > 0) return runChipAuthentication(context, keys[0]);
   if (hasActiveAuthKey) return runActiveAuthentication(context);
-  if (camProof) return verifyCamWithCardSecurity(context, camProof);
+  // Without the signed mention, a copy could add CAM with another chip's EF.CardSecurity.
+  if (listsCam(infos)) return camProof ? verifyCamWithCardSecurity(context, camProof) : INCOMPLETE;
   return hasUnprovenMethod(context, infos) ? INCOMPLETE : { method: 'none' };
+}
+
+function listsCam(infos: SecurityInfo[]): boolean {
+  return listPaceInfos(infos).some(
+    (info) => resolvePaceSuite(info)?.mapping === 'chip_authentication',
+  );
 }
 
 /** Whether DG14 shows that something was withheld or could not be run. */
 function hasUnprovenMethod({ state }: ReadContext, infos: SecurityInfo[]): boolean {
-  const paceInfos = listPaceInfos(infos);
   return (
     listChipAuthenticationKeys(infos).length > 0 ||
     listChipAuthenticationInfos(infos).length > 0 ||
     infos.some(({ oid }) => oid === ACTIVE_AUTHENTICATION_INFO_OID) ||
-    paceInfos.some((info) => resolvePaceSuite(info)?.mapping === 'chip_authentication') ||
-    (paceInfos.length > 0 && !state.access?.cardAccess)
+    (listPaceInfos(infos).length > 0 && !state.access?.cardAccess)
   );
 }
 
