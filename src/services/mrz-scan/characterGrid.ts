@@ -11,16 +11,16 @@ export const MRZ_ALPHABET = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ<';
 /** The evidence for each character of `MRZ_ALPHABET` at one position; at most 1 in total. */
 export type Cell = readonly number[];
 
-/** A line read as fixed-pitch text. `start` and `end` are fractions of the recognised box's width. */
+/** A line read as fixed-pitch text. */
 export interface CharacterGrid {
   cells: Cell[];
-  start: number;
-  end: number;
+  /** The edges of the cells, one more than there are cells, as fractions of the line's box. */
+  borders: number[];
 }
 
 export const EMPTY_CELL: Cell = Array.from(MRZ_ALPHABET, () => 0);
 
-const MIN_CHARACTER_COUNT = 8;
+const MIN_CHARACTER_COUNT = 6;
 
 const alphabetClasses = CHARACTER_CLASSES.flatMap((character, classIndex) => {
   const alphabetIndex = getAlphabetIndex(character);
@@ -50,8 +50,7 @@ export function fitCharacterGrid(probabilities: LineProbabilities): CharacterGri
   ];
   return {
     cells: centers.map((_, index) => readCell(probabilities, borders[index], borders[index + 1])),
-    start: borders[0],
-    end: borders[centers.length],
+    borders,
   };
 }
 

@@ -1,10 +1,10 @@
 import { computeCheckDigit } from '../../emrtd/lds/checkDigit';
 import type { MrzFields } from '../../emrtd/lds/mrzFields';
-import { mrzLayouts, type MrzLayout, type MrzRange } from '../../emrtd/lds/mrzLayouts';
+import { type MrzLayout, type MrzRange } from '../../emrtd/lds/mrzLayouts';
 import { hasValidCheckDigits, parseMrz } from '../../emrtd/lds/parseMrz';
 import { getDistribution, listReadings, type Distribution } from './cellDistribution';
 import type { Cell } from './characterGrid';
-import type { ZoneTemplate } from './zoneTemplates';
+import { getLayout, type ZoneTemplate } from './zoneTemplates';
 
 export interface DecodedZone {
   /** Only the document number and the two dates are verified; other fields are best guesses. */
@@ -37,7 +37,7 @@ const MIN_LEGIBLE_PROBABILITY = 0.7;
 
 /** Decodes `cells`, the concatenated rows of a zone, each aligned to its row of `template`. */
 export function decodeZone(template: ZoneTemplate, cells: readonly Cell[]): DecodedZone {
-  const [layout] = mrzLayouts.filter(({ format }) => format === template.format);
+  const layout = getLayout(template);
   const distributions = getDistributions(template, cells);
   const likeliest = joinLikeliest(distributions);
   const readings = [

@@ -10,6 +10,7 @@ import {
   toOrientedBox,
   type OrientedBox,
 } from '../text/orientedBox';
+import { recognizeInSegments } from '../text/recognizeInSegments';
 import type { TextReader } from '../text/textReader';
 import { fitCharacterGrid, getLikeliestText, type Cell } from './characterGrid';
 import { fitTemplate, type ZoneTemplate } from './zoneTemplates';
@@ -18,12 +19,16 @@ export interface ZoneLine {
   /** From the first recognised character to the last, in the reading direction. */
   box: OrientedBox;
   cells: Cell[];
+  /** The edges of the cells, as distances along `box` from its centre. */
+  borders: number[];
 }
 
 export interface Zone {
   template: ZoneTemplate;
   /** One entry per row of the template; `undefined` for a line that was not detected. */
   rows: (ZoneLine | undefined)[];
+  /** For each row, the index in its `cells` of column 0. */
+  offsets: number[];
   /** Every adjacent line in the zone's typeface, which for a non-ICAO zone is more than `rows`. */
   lines: ZoneLine[];
 }
@@ -33,9 +38,9 @@ const MIN_NEIGHBOR_ASPECT_RATIO = 5;
 const MAX_SEED_COUNT = 5;
 const MAX_SKEW_ANGLE = 0.1;
 /** The model reads the monospaced zone best when it is wider than natural. */
-export const ZONE_STRETCH = 1.25;
+const ZONE_STRETCH = 1.25;
 /** In line heights; the detector often leaves out a line's first and last characters. */
-export const END_PADDING = 1.2;
+const END_PADDING = 1.2;
 /** In character pitches. Lines are 1.7 (TD1) to 2.5 (TD3) apart. */
 const MAX_ADJACENT_ROW_DISTANCE = 3;
 const MAX_ROW_DISTANCE = 4;
@@ -66,21 +71,23 @@ async function readLine(
   lineBox: OrientedBox,
 ): Promise<{ line?: ZoneLine; isUpright: boolean }> {
   const box = padBox(lineBox, END_PADDING * lineBox.height, 0);
-  const probabilities = await reader.recognizeBox(box, ZONE_STRETCH);
+  const probabilities = await recognizeInSegments(reader, box, ZONE_STRETCH);
   const grid = fitCharacterGrid(probabilities);
   if (!grid) return { isUpright: false };
 
   const characters = decodeCharacters(probabilities);
   const text = normalizeText(characters.map(({ character }) => character).join(''));
   const certainCount = characters.filter(({ probability }) => probability > 0.9).length;
+  const [start, end] = [grid.borders[0], grid.borders[grid.cells.length]];
   const extent = {
-    x: (grid.start - 0.5) * box.width,
+    x: (start - 0.5) * box.width,
     y: -box.height / 2,
-    width: (grid.end - grid.start) * box.width,
+    width: (end - start) * box.width,
     height: box.height,
   };
+  const borders = grid.borders.map((border) => (border - (start + end) / 2) * box.width);
   return {
-    line: { box: toOrientedBox(box, extent), cells: grid.cells },
+    line: { box: toOrientedBox(box, extent), cells: grid.cells, borders },
     isUpright: !REVERSED_FILLERS_PATTERN.test(text) && certainCount > 0.6 * grid.cells.length,
   };
 }
@@ -155,7 +162,12 @@ function assembleZone(seed: ZoneLine, neighbors: readonly ZoneLine[]): Zone {
     const distance = index === 0 ? 0 : getRowPosition(line) - getRowPosition(lines[index - 1]);
     return distance > MAX_ADJACENT_ROW_DISTANCE ? [undefined, line] : [line];
   });
-  const { template, firstLineIndex } = fitTemplate(slots.map((line) => line?.cells));
+  const { template, firstLineIndex, offsets } = fitTemplate(slots.map((line) => line?.cells));
   const rows = template.rows.map((_, index) => slots[firstLineIndex + index]);
-  return { template, rows, lines: lines.filter((line) => rows.includes(line) || isZoneLine(line)) };
+  return {
+    template,
+    rows,
+    offsets,
+    lines: lines.filter((line) => rows.includes(line) || isZoneLine(line)),
+  };
 }

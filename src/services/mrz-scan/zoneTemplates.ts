@@ -1,5 +1,6 @@
 import type { MrzFields } from '../../emrtd/lds/mrzFields';
-import { EMPTY_CELL, MRZ_ALPHABET, type Cell } from './characterGrid';
+import { mrzLayouts, type MrzLayout } from '../../emrtd/lds/mrzLayouts';
+import { MRZ_ALPHABET, type Cell } from './characterGrid';
 
 /** The character class of each position, one string per line; see `charactersByClass`. */
 export interface ZoneTemplate {
@@ -43,68 +44,80 @@ export const zoneTemplates: readonly ZoneTemplate[] = [
   },
 ];
 
+export function getLayout({ format }: ZoneTemplate): MrzLayout {
+  return mrzLayouts.filter((layout) => layout.format === format)[0];
+}
+
 export interface TemplateFit {
   template: ZoneTemplate;
   /** The index in the fitted lines of the template's first row; negative when it was not found. */
   firstLineIndex: number;
+  /** For each row, the index in its line of the cell in column 0; negative when that was not read. */
+  offsets: number[];
 }
 
-const COLUMN_OFFSETS = [0, 1, -1, 2, -2];
+/** The edge of the card adds a character or two before a line; glare removes many. */
+const MIN_COLUMN_OFFSET = -14;
+const MAX_COLUMN_OFFSET = 2;
 /** Log-likelihood costs. Glare often hides the end of a line, but little adds characters to it. */
-const MISSING_CELL_COST = 0.1;
+const MISSING_CELL_COST = 0.03;
 const EXTRA_CELL_COST = 1;
 const OFFSET_COST = 1.5;
-const MISMATCH_PROBABILITY = 0.05;
+const MAX_OFFSET_COST = 5;
+const MISMATCH_LIKELIHOOD = 0.35;
 
-const classIndicesByName = Object.fromEntries(
-  Object.entries(charactersByClass).map(([name, characters]) => [
-    name,
-    Array.from(characters, (character) => MRZ_ALPHABET.indexOf(character)),
-  ]),
-);
+const classIndices = Object.entries(charactersByClass).map(([name, characters]) => {
+  const indices = Array.from(characters, (character) => MRZ_ALPHABET.indexOf(character));
+  return [name, indices] as const;
+});
 
-/** The log-likelihood ratio of `cell` under `className` against arbitrary text. */
-function scoreCell(cell: Cell, className: string): number {
-  const indices = classIndicesByName[className];
-  let evidence = 0;
-  for (let index = 0; index < indices.length; index++) evidence += cell[indices[index]];
-  return Math.log(MISMATCH_PROBABILITY + (evidence * MRZ_ALPHABET.length) / indices.length);
+/** For each class, the log-likelihood ratio of each cell against arbitrary text. */
+type ClassScores = Record<string, number[]>;
+
+function scoreClasses(cells: readonly Cell[]): ClassScores {
+  return Object.fromEntries(
+    classIndices.map(([name, indices]) => [name, cells.map((cell) => scoreCell(cell, indices))]),
+  );
 }
 
-function scoreOffset(cells: readonly Cell[], row: string, offset: number): number {
-  const extraCount = cells.length - offset - row.length;
-  let score = -OFFSET_COST * Math.abs(offset);
+function scoreCell(cell: Cell, indices: readonly number[]): number {
+  if (indices.length === MRZ_ALPHABET.length) return 0;
+  let evidence = 0;
+  for (let index = 0; index < indices.length; index++) evidence += cell[indices[index]];
+  return Math.log(MISMATCH_LIKELIHOOD + (evidence * MRZ_ALPHABET.length) / indices.length);
+}
+
+function scoreOffset(scores: ClassScores, row: string, offset: number): number {
+  const extraCount = scores.x.length - offset - row.length;
+  let score = -Math.min(MAX_OFFSET_COST, OFFSET_COST * Math.abs(offset));
   score -= extraCount > 0 ? EXTRA_CELL_COST * extraCount : -MISSING_CELL_COST * extraCount;
-  for (let column = 0; column < row.length; column++) {
-    const cell = cells[column + offset];
-    if (cell && row[column] !== 'x') score += scoreCell(cell, row[column]);
+  for (let column = Math.max(0, -offset); column < row.length; column++) {
+    score += scores[row[column]][column + offset] ?? 0;
   }
   return score;
 }
 
-function fitRow(cells: readonly Cell[], row: string): { offset: number; score: number } {
-  return COLUMN_OFFSETS.map((offset) => ({
-    offset,
-    score: scoreOffset(cells, row, offset),
-  })).reduce((best, fit) => (fit.score > best.score ? fit : best));
-}
-
-/** Shifts, cuts and pads `cells` to the columns of `row`. */
-export function alignCells(cells: readonly Cell[], row: string): Cell[] {
-  const { offset } = fitRow(cells, row);
-  return Array.from(row, (_, column) => cells[column + offset] ?? EMPTY_CELL);
+function fitRow(scores: ClassScores, row: string): { offset: number; score: number } {
+  let best = { offset: 0, score: -Infinity };
+  for (let offset = MIN_COLUMN_OFFSET; offset <= MAX_COLUMN_OFFSET; offset++) {
+    const score = scoreOffset(scores, row, offset);
+    if (score > best.score) best = { offset, score };
+  }
+  return best;
 }
 
 /** The template and position that best explain consecutive `lines`; a missed line is `undefined`. */
 export function fitTemplate(lines: readonly (readonly Cell[] | undefined)[]): TemplateFit {
+  const scoresByLine = lines.map((cells) => cells && scoreClasses(cells));
   const fits = zoneTemplates.flatMap((template) =>
     Array.from({ length: lines.length + template.rows.length - 1 }, (_, index) => {
       const firstLineIndex = index - template.rows.length + 1;
-      const score = template.rows.reduce((sum, row, rowIndex) => {
-        const cells = lines[firstLineIndex + rowIndex];
-        return cells ? sum + fitRow(cells, row).score : sum;
-      }, 0);
-      return { template, firstLineIndex, score };
+      const rowFits = template.rows.map((row, rowIndex) => {
+        const scores = scoresByLine[firstLineIndex + rowIndex];
+        return scores ? fitRow(scores, row) : { offset: 0, score: 0 };
+      });
+      const score = rowFits.reduce((sum, fit) => sum + fit.score, 0);
+      return { template, firstLineIndex, offsets: rowFits.map((fit) => fit.offset), score };
     }),
   );
   return fits.reduce((best, fit) => (fit.score > best.score ? fit : best));

@@ -16,6 +16,8 @@ import { createTextReader, createWorkingImage } from '../text/textReader';
 import type { Field } from './field';
 import { findPortraits } from './findPortraits';
 import { labelPage, type LabeledPage } from './labelPage';
+import { getPortraitArea } from './passportFields';
+import { getZoneBox } from './zoneField';
 
 /** Of the image's longer side. */
 const RELATIVE_PADDING = 0.002;
@@ -69,6 +71,9 @@ async function analyzeImage(
   if (page.hasLayout) return page;
 
   const portraits = await findPortraits(skia, inference, image, region);
+  if (scan && page.documentKind === 'passport' && portraits.length === 0) {
+    portraits.push(getPortraitArea(getZoneBox(scan.zone)));
+  }
   const photoFields = portraits.map((box): Field => ({ box, label: 'photo' }));
   return { ...page, fields: [...photoFields, ...page.fields] };
 }

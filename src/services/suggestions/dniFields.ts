@@ -1,7 +1,7 @@
 import { getBoundingBox, getBoxCorners, transformPoint, type Matrix3 } from '../imaging/geometry';
 import { encloseBoxes, toLocalPoint, toOrientedBox, type OrientedBox } from '../text/orientedBox';
 import type { TextLine } from '../text/textLine';
-import { DNI_CAPTION_PATTERN, dniLayouts, type LayoutField } from './dniLayouts';
+import { DNI_CAPTION_PATTERN, dniLayouts, dniValuePatterns, type LayoutField } from './dniLayouts';
 import { getCoverage, type Field } from './field';
 import { registerLayout } from './registerLayout';
 
@@ -35,6 +35,12 @@ export function findDniFields(lines: readonly TextLine[]): Field[] | undefined {
       box: isPicture ? box : encloseBoxes([box, ...contents], box.angle),
     };
   });
+}
+
+/** A value outside the layout's fields, as on a variant of the card, is labelled by its form. */
+export function toDniValueField({ box, text }: TextLine): Field {
+  const label = dniValuePatterns.find(([, pattern]) => pattern.test(text))?.[0];
+  return { box, text, label: label ?? 'text' };
 }
 
 function placeEdges([left, top, right, bottom]: LayoutField[1], matrix: Matrix3): OrientedBox {

@@ -31,6 +31,12 @@ const ZONE_START = /^[I1]DESP(?=.{9})/;
 const ZONE_PERSONAL_NUMBER = /\d{8}[A-Z](?=<)/;
 const ZONE_DATES = /^\d{7}[FM]\d{7}(?=ESP)/;
 
+export const dniValuePatterns: readonly (readonly [FieldLabel, RegExp])[] = [
+  ['personalNumber', PERSONAL_NUMBER],
+  ['documentNumber', SUPPORT_NUMBER],
+  ['can', CAN],
+];
+
 /** Captions and titles, in Spanish; bilingual cards add a second language after a slash. */
 export const DNI_CAPTION_PATTERN =
   /DOCUMENTO|^(REINO|ESPANA|MINISTERIO|PRIMER|SEGUNDO|APE?LL?I|NOMBRE|SEXO|NACIONALI|FECHADE|NACIMIENTO|EMISION|VALID|NUMSOPO|IDESP$|DNI(NUM)?$|DOMICIL|LUGARDE|PROVINC|HI?JO|EQUIPO)/;

@@ -12,9 +12,12 @@ const UPRIGHT_SIDE_LENGTH = 768;
 /** As fractions of the longer side. The detector misses a face under a tenth of its tile. */
 const TILE_SCALES = [1, 0.6, 0.3];
 const TILE_OVERLAP = 0.35;
-const MIN_SCORE = 0.65;
+/** Security print scores up to 0.73 as a large face; a ghost image is faint, but small. */
+const MIN_SCORE = 0.8;
+const MIN_GHOST_SCORE = 0.65;
+const MAX_GHOST_SIZE = 0.08 * UPRIGHT_SIDE_LENGTH;
 /** From the detector's box, eyebrows to chin, to the hair and shoulders; in box sizes. */
-const MARGINS = { side: 0.35, top: 0.7, bottom: 0.45 };
+const MARGINS = { side: 0.35, top: 0.7, bottom: 0.55 };
 
 /** The portraits in `region` of `image`, ghost images included. */
 export async function findPortraits(
@@ -37,7 +40,7 @@ export async function findPortraits(
     upright.dispose();
   }
 
-  const portraits = suppressOverlappingFaces(faces.filter((face) => face.score >= MIN_SCORE)).map(
+  const portraits = suppressOverlappingFaces(faces.filter(isPortrait)).map(
     ({ box: { x, y, width, height } }) =>
       toOrientedBox(region, {
         x: (x - MARGINS.side * width) * scale - region.width / 2,
@@ -49,6 +52,10 @@ export async function findPortraits(
   return portraits.filter((portrait, index) =>
     portraits.slice(0, index).every((better) => getCoverage(portrait, better) < 0.7),
   );
+}
+
+function isPortrait({ box, score }: DetectedFace): boolean {
+  return score >= (box.width <= MAX_GHOST_SIZE ? MIN_GHOST_SCORE : MIN_SCORE);
 }
 
 function listTiles({ width, height }: Size): Box[] {

@@ -5,7 +5,7 @@ import { isZoneText } from '../mrz-scan/findZone';
 import type { ZoneScan } from '../mrz-scan/scanImage';
 import { padBox } from '../text/orientedBox';
 import type { TextLine } from '../text/textLine';
-import { findDniFields, isDniValue } from './dniFields';
+import { findDniFields, isDniValue, toDniValueField } from './dniFields';
 import { getCoverage, type Field } from './field';
 import { findPassportFields } from './passportFields';
 import { createZoneField, getZoneBox } from './zoneField';
@@ -21,7 +21,7 @@ const MIN_COVERED_FRACTION = 0.8;
 const MIN_LINE_HEIGHT = 5;
 /** A line is zone text only when it is this long, since the model reads ornaments as fillers. */
 const MIN_ZONE_LINE_LENGTH = 12;
-/** Doc 9303-5 §4.2.2.1. `IR` and `AR` are residence permits. */
+/** Doc 9303-5. `IR` and `AR` are residence permits. */
 const ID_CARD_CODE_PATTERN = /^[IAC](?!R)/;
 
 /** Turns recognised `allLines` and the zone, if there is one, into labelled fields. */
@@ -35,7 +35,7 @@ export function labelPage(allLines: readonly TextLine[], scan?: ZoneScan): Label
   const dniFields = findDniFields(allLines);
   if (dniFields) {
     const otherLines = excludeCovered(lines, dniFields).filter(isDniValue);
-    const fields = [...dniFields, ...zoneFields, ...otherLines.map(toPlainField)];
+    const fields = [...dniFields, ...zoneFields, ...otherLines.map(toDniValueField)];
     return {
       ...identity,
       documentKind: 'national_id',
@@ -47,7 +47,7 @@ export function labelPage(allLines: readonly TextLine[], scan?: ZoneScan): Label
 
   const printedFields =
     scan && identity.documentKind === 'passport'
-      ? findPassportFields(lines, scan.fields)
+      ? findPassportFields(lines, scan.fields, zoneFields[0].box)
       : lines.map(toPlainField);
   return { ...identity, fields: [...zoneFields, ...printedFields], hasLayout: false };
 }
@@ -76,8 +76,9 @@ function getIdentity(scan?: ZoneScan): Omit<DocumentAnalysis, 'suggestions'> {
   if (!scan) return { documentKind: 'other' };
   const documentKind = getDocumentKind(scan.fields);
   if (scan.status !== 'verified') return { documentKind };
-  const { issuingState, documentNumber } = scan.fields;
-  const issuingCountry = scan.zone.rows[0] ? issuingState : undefined;
+  // No check digit covers the state's code, so it counts only when the nationality repeats it.
+  const { issuingState, nationality, documentNumber } = scan.fields;
+  const issuingCountry = issuingState === nationality ? issuingState : undefined;
   return { documentKind, issuingCountry, documentNumber };
 }
 

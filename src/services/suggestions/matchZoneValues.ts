@@ -1,7 +1,7 @@
 import type { MrzFields } from '../../emrtd/lds/mrzFields';
 import type { FieldLabel } from '../../ports/textDetector';
+import { containsApproximately, foldLookAlikes } from './approximateMatch';
 
-const MIN_SIMILARITY = 0.7;
 const MIN_FUZZY_LENGTH = 5;
 const DAY = '(?:0[1-9]|[12]\\d|3[01])';
 const MONTH_NUMBER = '(?:0[1-9]|1[0-2])';
@@ -14,24 +14,6 @@ const DATE_PATTERN = new RegExp(
   'g',
 );
 
-function foldLookAlikes(text: string): string {
-  return text
-    .replace(/O/g, '0')
-    .replace(/I/g, '1')
-    .replace(/[^A-Z\d]/g, '');
-}
-
-/** Whether most of the character pairs of `value` occur in `text`, which tolerates a misreading. */
-export function containsApproximately(text: string, value: string): boolean {
-  const [foldedText, foldedValue] = [foldLookAlikes(text), foldLookAlikes(value)];
-  const pairCount = foldedValue.length - 1;
-  let matchCount = 0;
-  for (let index = 0; index < pairCount; index++) {
-    if (foldedText.includes(foldedValue.slice(index, index + 2))) matchCount++;
-  }
-  return foldedText.length >= pairCount - 1 && matchCount >= MIN_SIMILARITY * pairCount;
-}
-
 /** A short name occurs inside many words, so it has to start or end the line. */
 function containsName(text: string, { surname, givenNames }: MrzFields): boolean {
   return `${surname} ${givenNames}`
@@ -39,13 +21,16 @@ function containsName(text: string, { surname, givenNames }: MrzFields): boolean
     .filter((word) => word.length >= 2)
     .some((word) =>
       word.length >= MIN_FUZZY_LENGTH
-        ? containsApproximately(text, word)
+        ? containsValue(text, word)
         : text.length <= 4 * word.length && (text.startsWith(word) || text.endsWith(word)),
     );
 }
 
-function containsNumber(text: string, value: string): boolean {
-  return value.length >= MIN_FUZZY_LENGTH && containsApproximately(text, value);
+function containsValue(text: string, value: string): boolean {
+  return (
+    value.length >= MIN_FUZZY_LENGTH &&
+    containsApproximately(foldLookAlikes(text), foldLookAlikes(value))
+  );
 }
 
 function labelDates(text: string, { birthDate, expiryDate }: MrzFields): FieldLabel[] {
@@ -58,8 +43,8 @@ function labelDates(text: string, { birthDate, expiryDate }: MrzFields): FieldLa
 /** The fields whose values, as the zone gives them, the printed line `text` shows. */
 export function matchZoneValues(text: string, fields: MrzFields): FieldLabel[] {
   const numberLabels: FieldLabel[] = [];
-  if (containsNumber(text, fields.documentNumber)) numberLabels.push('documentNumber');
-  if (fields.optionalData.some((value) => containsNumber(text, value))) {
+  if (containsValue(text, fields.documentNumber)) numberLabels.push('documentNumber');
+  if (fields.optionalData.some((value) => containsValue(text, value))) {
     numberLabels.push('personalNumber');
   }
   const labels = [...new Set([...numberLabels, ...labelDates(text, fields)])];
