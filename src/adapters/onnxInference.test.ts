@@ -20,12 +20,6 @@ jest.mock('expo-asset', () => ({
     }),
   },
 }));
-jest.mock('../../assets/models/face_detection.onnx', () => 1);
-jest.mock('../../assets/models/face_embedding.onnx', () => 2);
-jest.mock('../../assets/models/face_landmark.onnx', () => 3);
-jest.mock('../../assets/models/iris.onnx', () => 4);
-jest.mock('../../assets/models/text_detection.onnx', () => 5);
-jest.mock('../../assets/models/text_recognition.onnx', () => 6);
 
 const inputs = { input: { data: Float32Array.of(1, 2), dims: [2] } };
 
@@ -71,7 +65,7 @@ describe('createOnnxInference', () => {
     await Promise.all([inference.runModel('iris', inputs), inference.runModel('iris', inputs)]);
 
     expect(mockSession.loadModel.mock.calls.map(([uri]) => uri)).toEqual([
-      'file:///apps/My App.app/4.onnx',
+      'file:///apps/My App.app/1.onnx',
     ]);
   });
 
