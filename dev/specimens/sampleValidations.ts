@@ -24,7 +24,13 @@ const sampleDrafts: ValidationDraft[] = [
     failedSelfieCount: 3,
   },
   { ...createRequestFields('Autos Sol', 'autos-sol.example'), status: 'refused' },
-  { type: 'read', status: 'completed', ...idCardFields, documentKind: 'passport' },
+  {
+    type: 'read',
+    status: 'completed',
+    ...idCardFields,
+    documentKind: 'passport',
+    passiveAuth: 'unknown_issuer',
+  },
   { type: 'cover', status: 'completed', exportFormat: 'pdf' },
   {
     ...createRequestFields('Hotel Mirador', 'checkin.mirador.example'),

@@ -14,13 +14,13 @@ interface LogCardProps {
   tone: 'primary' | 'warning';
   title: string;
   description: string;
-  badge?: ReactNode;
+  badges?: ReactNode;
   locator: string;
   onPress: () => void;
 }
 
 export function LogCard(props: LogCardProps): ReactElement {
-  const { icon, tone, title, description, badge, locator, onPress } = props;
+  const { icon, tone, title, description, badges, locator, onPress } = props;
   const { t } = useTranslation();
   return (
     <Card
@@ -36,7 +36,7 @@ export function LogCard(props: LogCardProps): ReactElement {
               </ThemedText>
               <ThemedText variant="caption">{description}</ThemedText>
             </View>
-            {badge}
+            <View className="max-w-full items-end gap-1">{badges}</View>
           </View>
         </View>
         <View

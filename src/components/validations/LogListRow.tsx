@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getRelativeDay, type DayHeading } from '../../services/validations/groupByDay';
 import type { LogEntry } from '../../services/validations/logEntry';
+import { VerdictBadge } from '../chip/VerdictBadge';
 import { SectionLabel } from '../common/SectionLabel';
 import { validationTypeIcons } from '../common/validationTypeIcons';
 import { LogCard } from './LogCard';
@@ -44,13 +45,19 @@ export function LogListRow({ item, now, onPress }: LogListRowProps): ReactElemen
     );
   }
   const { validation } = item;
+  const { passiveAuth } = validation;
   return (
     <LogCard
       icon={validationTypeIcons[validation.type]}
       tone="primary"
       title={getTitle(validation, t)}
       description={formatDate(new Date(validation.createdAt), 'dayAndTime')}
-      badge={<OutcomeBadge validation={validation} />}
+      badges={
+        <>
+          <OutcomeBadge validation={validation} />
+          {passiveAuth && passiveAuth !== 'genuine' && <VerdictBadge verdict={passiveAuth} />}
+        </>
+      }
       locator={item.locator}
       onPress={() => onPress(item)}
     />

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import type { Formatters } from '../../i18n/formatters';
-import type { Claim } from '../../services/claims/claim';
 import { formatLocator } from '../../services/validations/locator';
 import type { Validation } from '../../services/validations/validation';
+import { formatClaimResult } from '../verify/claimText';
 
 export type DisplayStatus = Exclude<Validation['status'], 'pending'> | 'queued' | 'sending';
 
@@ -51,10 +51,7 @@ export function listFacts(validation: Validation, t: TFunction, formatters: Form
     [t('validations.detail.document'), formatDocument(validation, t)],
     [t('validations.detail.date'), formatters.formatDate(createdAt, 'shortAndTime')],
     [t('validations.detail.issuer'), issuingCountry && formatters.formatCountry(issuingCountry)],
-    [
-      t('validations.detail.genuineness'),
-      passiveAuth && t(`validations.passiveAuth.${passiveAuth}`),
-    ],
+    [t('validations.detail.genuineness'), passiveAuth && t(`chip.result.verdicts.${passiveAuth}`)],
     [
       t('validations.detail.chipCheck'),
       chipAuthenticity && t(`validations.chipAuthenticity.${chipAuthenticity}`),
@@ -68,17 +65,13 @@ export function listFacts(validation: Validation, t: TFunction, formatters: Form
   ]);
 }
 
-function formatClaim(claim: Claim, t: TFunction): string {
-  return t(`validations.claims.${claim.kind}`, {
-    param: 'param' in claim ? claim.param : '',
-    result: t(`validations.claims.${claim.result ? 'yes' : 'no'}`),
-  });
-}
-
 export function listSentItems(validation: Validation, t: TFunction): SentItem[] {
   const { claimsSent = [], evidenceSent = [] } = validation;
   return [
-    ...claimsSent.map((claim) => ({ text: formatClaim(claim, t), isNegative: !claim.result })),
+    ...claimsSent.map((claim) => ({
+      text: formatClaimResult(t, claim),
+      isNegative: !claim.result,
+    })),
     ...evidenceSent.map((kind) => ({ text: t(`validations.evidence.${kind}`), isNegative: false })),
   ];
 }

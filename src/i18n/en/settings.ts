@@ -6,7 +6,7 @@ export const settings = {
   loadFailed: { title: 'This page could not be loaded', body: 'Close Sigilo and open it again.' },
   appLock: {
     title: 'App lock',
-    description: 'Ask for your face, fingerprint or passcode before showing Validations',
+    description: 'Validations open with your face, fingerprint or passcode',
     enablePrompt: 'Turn on app lock',
     disablePrompt: 'Turn off app lock',
   },
@@ -30,7 +30,7 @@ export const settings = {
       body: 'The phone has paused face and fingerprint unlock. Wait a moment, or try again with your passcode.',
     },
     failed: {
-      title: 'The phone could not confirm it is you',
+      title: 'You were not recognised',
       body: 'Try again, or use your phone passcode.',
     },
     not_saved: {
@@ -75,7 +75,7 @@ export const settings = {
   },
   privacy: {
     title: 'How privacy works',
-    description: 'What stays on this phone and what is sent',
+    description: 'What is kept and what is sent',
     topics: {
       device: {
         title: 'Everything happens on this phone',
@@ -105,7 +105,7 @@ export const settings = {
   },
   licences: {
     title: 'Licences',
-    description: 'Software, fonts, models and data in Sigilo',
+    description: 'Software, fonts, models and data',
     search: 'Search licences',
     noMatch: { title: 'No match', body: 'Check the spelling, or search for part of the name.' },
   },

@@ -81,7 +81,7 @@ export const validations = {
     genuineness: 'Document check',
     chipCheck: 'Chip check',
     requestId: 'Request reference',
-    faceScore: 'Face match, on this phone',
+    faceScore: 'Face match',
     format: 'Format',
     status: 'Status',
     expiredDocument: '{{document}} (expired)',
@@ -90,19 +90,11 @@ export const validations = {
     share: 'Share receipt',
     shareFailed: 'The share sheet did not open. Try again, or copy the locator.',
   },
-  passiveAuth: { genuine: 'Genuine', unknown_issuer: 'Issuer unknown', tampered: 'Tampered' },
   chipAuthenticity: {
     passed: 'Original chip',
     not_supported: 'Not offered by this chip',
     incomplete: 'Not completed',
     failed: 'Failed',
-  },
-  claims: {
-    age_over: 'Age ≥ {{param}}: {{result}}',
-    name_match: 'Name is “{{param}}”: {{result}}',
-    holder: 'Document holder: {{result}}',
-    yes: 'yes',
-    no: 'no',
   },
   evidence: {
     sod: 'Issuer signature',

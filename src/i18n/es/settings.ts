@@ -8,7 +8,7 @@ export const settings: typeof english = {
   loadFailed: { title: 'No se pudo cargar esta página', body: 'Cierra Sigilo y vuelve a abrirlo.' },
   appLock: {
     title: 'Bloqueo de la app',
-    description: 'Pide tu cara, tu huella o tu código antes de mostrar Validaciones',
+    description: 'Abre Validaciones con tu cara, tu huella o tu código',
     enablePrompt: 'Activar el bloqueo de la app',
     disablePrompt: 'Desactivar el bloqueo de la app',
   },
@@ -32,7 +32,7 @@ export const settings: typeof english = {
       body: 'El teléfono ha pausado el desbloqueo con cara y huella. Espera un momento o reinténtalo con tu código.',
     },
     failed: {
-      title: 'El teléfono no pudo confirmar que eres tú',
+      title: 'No se te ha reconocido',
       body: 'Reinténtalo o usa el código del teléfono.',
     },
     not_saved: {
@@ -77,7 +77,7 @@ export const settings: typeof english = {
   },
   privacy: {
     title: 'Cómo funciona la privacidad',
-    description: 'Qué se queda en este teléfono y qué se envía',
+    description: 'Qué se guarda y qué se envía',
     topics: {
       device: {
         title: 'Todo ocurre en este teléfono',
@@ -107,7 +107,7 @@ export const settings: typeof english = {
   },
   licences: {
     title: 'Licencias',
-    description: 'Programas, tipografías, modelos y datos de Sigilo',
+    description: 'Programas, tipografías, modelos y datos',
     search: 'Buscar licencias',
     noMatch: { title: 'Sin resultados', body: 'Revisa lo escrito o busca una parte del nombre.' },
   },

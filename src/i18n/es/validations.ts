@@ -86,7 +86,7 @@ export const validations: typeof english = {
     genuineness: 'Comprobación del documento',
     chipCheck: 'Comprobación del chip',
     requestId: 'Referencia de la solicitud',
-    faceScore: 'Parecido facial, en este teléfono',
+    faceScore: 'Parecido facial',
     format: 'Formato',
     status: 'Estado',
     expiredDocument: '{{document}} (caducado)',
@@ -95,19 +95,11 @@ export const validations: typeof english = {
     share: 'Compartir justificante',
     shareFailed: 'No se pudo compartir. Reinténtalo o copia el localizador.',
   },
-  passiveAuth: { genuine: 'Auténtico', unknown_issuer: 'Emisor desconocido', tampered: 'Alterado' },
   chipAuthenticity: {
     passed: 'Chip original',
     not_supported: 'Este chip no la ofrece',
     incomplete: 'Sin completar',
     failed: 'No superada',
-  },
-  claims: {
-    age_over: 'Edad ≥ {{param}}: {{result}}',
-    name_match: 'El nombre es «{{param}}»: {{result}}',
-    holder: 'Titular del documento: {{result}}',
-    yes: 'sí',
-    no: 'no',
   },
   evidence: {
     sod: 'Firma del emisor',
