@@ -39,6 +39,7 @@ export function ConsentFooter({ flow, onSend, onCancel }: ConsentFooterProps): R
       <PillButton
         label={t('verify.consent.send')}
         isDisabled={missingInput !== undefined}
+        isBusy={submission === 'submitting'}
         onPress={onSend}
       />
       <PillButton
