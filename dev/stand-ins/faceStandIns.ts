@@ -8,7 +8,8 @@ import type {
 } from '../../src/ports/faceMatcher';
 import type { Services } from '../../src/ports/services';
 import { createSelfieAttempt } from '../../src/services/face/createSelfieAttempt';
-import type { FrameObservation } from '../../src/services/face/observeFrame';
+import type { FaceEmbedding } from '../../src/services/face/faceEmbedding';
+import type { FaceSample, FrameObservation } from '../../src/services/face/observeFrame';
 import type { StandInContext } from './standInContext';
 
 /** Who, or what, the front camera sees. A `still_photo` shows the holder and never blinks. */
@@ -27,22 +28,23 @@ export interface FaceStandIns {
   services: Pick<Services, 'faceMatcher'>;
 }
 
-const OPEN_EYE_ASPECT_RATIO = 0.34;
-const CLOSED_EYE_ASPECT_RATIO = 0.12;
 const PORTRAIT_EMBEDDING = [1, 0];
 const HOLDER_EMBEDDING = [0.8, 0.6];
 const OTHER_PERSON_EMBEDDING = [0.28, -0.96];
 const FRAME_INTERVAL_MS = 1000;
 
-function observeSubject(subject: SelfieSubject, areEyesClosed: boolean): FrameObservation {
-  const eyeAspectRatio = areEyesClosed ? CLOSED_EYE_ASPECT_RATIO : OPEN_EYE_ASPECT_RATIO;
+function createSample(embedding: FaceEmbedding, areEyesClosed: boolean): FaceSample {
+  return { embedding, eyeAspectRatio: areEyesClosed ? 0.12 : 0.34, faceAspectRatio: 0.75 };
+}
+
+function observeSubject(subject: SelfieSubject, isBlinkPrompted: boolean): FrameObservation {
   switch (subject) {
     case 'holder':
-      return { embedding: HOLDER_EMBEDDING, eyeAspectRatio };
+      return createSample(HOLDER_EMBEDDING, isBlinkPrompted);
     case 'other_person':
-      return { embedding: OTHER_PERSON_EMBEDDING, eyeAspectRatio };
+      return createSample(OTHER_PERSON_EMBEDDING, isBlinkPrompted);
     case 'still_photo':
-      return { embedding: HOLDER_EMBEDDING, eyeAspectRatio: OPEN_EYE_ASPECT_RATIO };
+      return createSample(HOLDER_EMBEDDING, false);
     default:
       return { problem: subject };
   }

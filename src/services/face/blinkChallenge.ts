@@ -34,9 +34,10 @@ export const BLINK_TIMEOUT_MS = 10_000;
 const MIN_BASELINE_SAMPLE_COUNT = 3;
 /** Under the single-image threshold, so that narrow eyes can still set a baseline. */
 const MIN_BASELINE_ASPECT_RATIO = 0.16;
-/** Fractions of the person's own median aspect ratio with open eyes. */
+/** Fractions of the person's own median aspect ratios before the prompt. */
 const CLOSED_BASELINE_FRACTION = 0.6;
 const REOPENED_BASELINE_FRACTION = 0.75;
+const UNTILTED_BASELINE_FRACTION = 0.85;
 
 function isSameFace({ samples }: Tracking, sample: FaceSample): boolean {
   return samples.every(
@@ -44,8 +45,22 @@ function isSameFace({ samples }: Tracking, sample: FaceSample): boolean {
   );
 }
 
-function getBaseline({ samples }: Tracking): number {
-  return getMedian(samples.map((sample) => sample.eyeAspectRatio));
+function getBaseline({ samples }: Tracking, ratio: 'eyeAspectRatio' | 'faceAspectRatio'): number {
+  return getMedian(samples.map((sample) => sample[ratio]));
+}
+
+/** Tilting a photo also narrows its eyes, but it shortens the whole face as much. */
+function areEyesClosed(tracking: Tracking, sample: FaceSample): boolean {
+  const maxEyeRatio = getBaseline(tracking, 'eyeAspectRatio') * CLOSED_BASELINE_FRACTION;
+  const minFaceRatio = getBaseline(tracking, 'faceAspectRatio') * UNTILTED_BASELINE_FRACTION;
+  return (
+    sample.eyeAspectRatio < Math.min(CLOSED_EYE_ASPECT_RATIO, maxEyeRatio) &&
+    sample.faceAspectRatio >= minFaceRatio
+  );
+}
+
+function areEyesReopened(tracking: Tracking, { eyeAspectRatio }: FaceSample): boolean {
+  return eyeAspectRatio >= getBaseline(tracking, 'eyeAspectRatio') * REOPENED_BASELINE_FRACTION;
 }
 
 function holdStill(
@@ -75,13 +90,10 @@ function followBlink(
   if (!isSameFace(challenge, sample)) {
     return { stage: 'finished', liveness: 'face_changed', samples };
   }
-
-  const baseline = getBaseline(challenge);
-  const closedRatio = Math.min(CLOSED_EYE_ASPECT_RATIO, baseline * CLOSED_BASELINE_FRACTION);
-  if (stage === 'close_eyes' && sample.eyeAspectRatio < closedRatio) {
+  if (stage === 'close_eyes' && areEyesClosed(challenge, sample)) {
     return { stage: 'open_eyes', samples, startTimeMs: nowMs };
   }
-  if (stage === 'open_eyes' && sample.eyeAspectRatio >= baseline * REOPENED_BASELINE_FRACTION) {
+  if (stage === 'open_eyes' && areEyesReopened(challenge, sample)) {
     return { stage: 'finished', liveness: 'passed', samples: [...samples, sample] };
   }
   return nowMs - startTimeMs >= BLINK_TIMEOUT_MS

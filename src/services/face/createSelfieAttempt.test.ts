@@ -6,7 +6,8 @@ const FRAME_INTERVAL_MS = 500;
 
 /** A face whose cosine similarity to the portrait is `similarity`. */
 function createSample(eyeAspectRatio, similarity = 0.8) {
-  return { eyeAspectRatio, embedding: [similarity, Math.sqrt(1 - similarity ** 2)] };
+  const embedding = [similarity, Math.sqrt(1 - similarity ** 2)];
+  return { embedding, eyeAspectRatio, faceAspectRatio: 0.75 };
 }
 
 const open = createSample(0.34);
@@ -106,6 +107,12 @@ describe('liveness', () => {
     expect((await getLastProgress([wide, wide, wide, createSample(0.25)])).stage).toBe(
       'close_eyes',
     );
+  });
+
+  test('does not read a tilted photo, whose whole face shortens, as a blink', async () => {
+    const tilted = { ...closed, faceAspectRatio: 0.5 };
+
+    expect((await getLastProgress([...untilPrompt, tilted])).stage).toBe('close_eyes');
   });
 
   test.each([

@@ -5,6 +5,7 @@ import type { SkiaApi } from '../../ports/skia';
 import {
   getBoundingBox,
   getBoxCenter,
+  getDistance,
   invertMatrix,
   transformPoint,
   type Matrix3,
@@ -14,6 +15,7 @@ import type { DetectedFace } from './detectFaces';
 import {
   createRegionMatrix,
   getAngle,
+  getMidpoint,
   sampleInput,
   type InputFormat,
   type SquareRegion,
@@ -64,6 +66,16 @@ export function decodeLandmarks(mesh: Tensor, inputToImage: Matrix3): FaceLandma
       angle: getAngle(points[33], points[263]),
     },
   };
+}
+
+/** The distance from the eyes to the mouth, divided by the span of the eyes. */
+export function getFaceAspectRatio(landmarks: FaceLandmarks): number {
+  const { leftEye, rightEye, leftMouthCorner, rightMouthCorner } = landmarks;
+  const height = getDistance(
+    getMidpoint(leftEye.left, rightEye.right),
+    getMidpoint(leftMouthCorner, rightMouthCorner),
+  );
+  return height / getDistance(leftEye.left, rightEye.right);
 }
 
 async function fitMesh(

@@ -7,7 +7,7 @@ import { getImageSize } from '../imaging/raster';
 import { detectFaces } from './detectFaces';
 import { measureEyeAspectRatio } from './eyeAspectRatio';
 import { computeEmbedding, type FaceEmbedding } from './faceEmbedding';
-import { findLandmarks } from './faceLandmarks';
+import { findLandmarks, getFaceAspectRatio } from './faceLandmarks';
 import {
   findLargestFace,
   findPlacementProblem,
@@ -19,6 +19,7 @@ import {
 export interface FaceSample {
   embedding: FaceEmbedding;
   eyeAspectRatio: number;
+  faceAspectRatio: number;
 }
 
 /** All that is kept of a camera frame. */
@@ -46,5 +47,6 @@ export async function observeFrame(
   return {
     embedding: await computeEmbedding(skia, inference, frame, landmarks),
     eyeAspectRatio: await measureEyeAspectRatio(skia, inference, frame, landmarks),
+    faceAspectRatio: getFaceAspectRatio(landmarks),
   };
 }

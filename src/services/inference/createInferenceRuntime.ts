@@ -5,6 +5,17 @@ import type { InferenceRuntime, ModelName, Tensor } from '../../ports/inference'
 /** The part of the API that ONNX Runtime's React Native, web and Node packages share. */
 export type OnnxRuntime = Pick<typeof Ort, 'InferenceSession' | 'Tensor'>;
 
+/**
+ * Each session has its own thread pool, which spins after a run. The face models are small and run
+ * in turn on every frame, so their pools would only compete for the cores.
+ */
+const singleThreadModels: ModelName[] = [
+  'face_detection',
+  'face_landmark',
+  'face_embedding',
+  'iris',
+];
+
 export function createInferenceRuntime(
   onnxRuntime: OnnxRuntime,
   getModelUri: (model: ModelName) => Promise<string>,
@@ -14,7 +25,8 @@ export function createInferenceRuntime(
   function getSession(model: ModelName): Promise<Ort.InferenceSession> {
     let session = sessions.get(model);
     if (!session) {
-      session = getModelUri(model).then((uri) => onnxRuntime.InferenceSession.create(uri));
+      const options = singleThreadModels.includes(model) ? { intraOpNumThreads: 1 } : {};
+      session = getModelUri(model).then((uri) => onnxRuntime.InferenceSession.create(uri, options));
       sessions.set(model, session);
       session.catch(() => sessions.delete(model));
     }
