@@ -1,5 +1,3 @@
-import assert from 'node:assert/strict';
-
 import { hex } from '@scure/base';
 
 /**
@@ -15,11 +13,8 @@ export function assertMatches(actual: unknown, expected: unknown, path = 'expect
     for (const [key, value] of Object.entries(expected)) {
       assertMatches(actual[key], value, `${path}.${key}`);
     }
-  } else {
-    assert(
-      actual === expected,
-      `${path} is ${JSON.stringify(expected)}, got ${JSON.stringify(actual)}`,
-    );
+  } else if (actual !== expected) {
+    throw new Error(`${path} is ${JSON.stringify(expected)}, got ${JSON.stringify(actual)}`);
   }
 }
 

@@ -129,7 +129,7 @@ async function runCardSecurityVector(
     {
       ...describeSignedData(signedData),
       securityInfos: signedData.content,
-      isSignerTrusted: isTrustedDocumentSigner(getSignerCertificate(signedData), anchors),
+      isSignerTrusted: await isTrustedDocumentSigner(getSignerCertificate(signedData), anchors),
     },
     { ...vector.expected, isSignerTrusted: Boolean(vector.csca) },
   );

@@ -1,5 +1,6 @@
 import { equalBytes } from '@noble/curves/utils.js';
 
+import { yieldToEventLoop } from '../../crypto/yieldToEventLoop';
 import { readTlv } from '../tlv/readTlv';
 import { findAuthorityKeyId, listExtendedKeyUsages, type Certificate } from '../x509/certificate';
 import { readPublicKey } from '../x509/publicKey';
@@ -30,19 +31,22 @@ export interface TrustAnchor {
  * intermediate certificates (Doc 9303-12 §6.1.1), so nothing on a chip can extend it. Validity
  * periods are not compared with the clock: unexpired signers chain to expired link certificates.
  */
-export function isTrustedDocumentSigner(
+export async function isTrustedDocumentSigner(
   certificate: Certificate,
   anchors: readonly TrustAnchor[],
-): boolean {
+): Promise<boolean> {
   const hasOtherRole = listExtendedKeyUsages(certificate).some((oid) =>
     otherRoleOids.some((roleOid) => `${oid}.`.startsWith(`${roleOid}.`)),
   );
-  return (
-    !hasOtherRole &&
-    sortByKeyIdMatch(anchors, findAuthorityKeyId(certificate)).some((anchor) =>
-      isCertificateSignedBy(certificate, readPublicKey(readTlv(anchor.subjectPublicKeyInfo))),
-    )
-  );
+  if (hasOtherRole) return false;
+
+  for (const anchor of sortByKeyIdMatch(anchors, findAuthorityKeyId(certificate))) {
+    const key = readPublicKey(readTlv(anchor.subjectPublicKeyInfo));
+    if (isCertificateSignedBy(certificate, key)) return true;
+    // An unknown issuer is tried against every key of its country, which would freeze the screen.
+    await yieldToEventLoop();
+  }
+  return false;
 }
 
 /** The identifier only saves time: it is missing or wrong in some real certificates. */

@@ -14,17 +14,18 @@ export interface SecurityObjectFindings {
 }
 
 /** Passive authentication (Doc 9303-11 §5.1). `anchors` are those of the issuing country. */
-export function verifySecurityObject(
+export async function verifySecurityObject(
   securityObject: SecurityObject,
   dataGroups: ReadonlyMap<number, Uint8Array>,
   anchors: readonly TrustAnchor[],
-): SecurityObjectFindings {
+): Promise<SecurityObjectFindings> {
   const { signedData } = securityObject;
   const isSignatureValid = verifySignedData(signedData);
   return {
     isSignatureValid,
     isIssuerTrusted:
-      isSignatureValid && isTrustedDocumentSigner(getSignerCertificate(signedData), anchors),
+      isSignatureValid &&
+      (await isTrustedDocumentSigner(getSignerCertificate(signedData), anchors)),
     alteredDataGroups: [...dataGroups]
       .filter(([number, file]) => !matchesListedHash(securityObject, number, file))
       .map(([number]) => number),

@@ -49,7 +49,7 @@ export async function authenticateFiles(
   const isCountryExpected =
     issuingCountry === convertToAlpha3(expectedIssuingState ?? issuingCountry);
   const anchors = isCountryExpected ? await trustStore.findAnchors(issuingCountry) : [];
-  const findings = verifySecurityObject(securityObject, dataGroups, anchors);
+  const findings = await verifySecurityObject(securityObject, dataGroups, anchors);
   const passiveAuth = getVerdict(findings);
   return {
     ...findings,

@@ -7,7 +7,7 @@ import { assertPortraitSize, PortraitDecodeError } from './portraitDecodeError';
 const MIN_DECODED_SIDE_LENGTH = 200;
 /** The decoder allocates several kilobytes per tile before it reads any of them. */
 const MAX_TILE_COUNT = 1024;
-const SUPPORTED_COMPONENT_COUNTS = [1, 3, 4];
+const SUPPORTED_COMPONENT_COUNTS = [1, 3];
 const ALL_LAYERS = 0;
 
 /** Decodes an 8-bit greyscale or colour image, reduced as far as the app's needs allow. */
@@ -60,7 +60,6 @@ async function decodeSamples(bytes: Uint8Array, level: number): Promise<Uint8Cla
   }
 }
 
-/** The decoder packs three samples per colour pixel even if the image has a fourth component. */
 function convertToRgba(samples: Uint8ClampedArray, size: Size, isGreyscale: boolean): RgbaPixels {
   const pixelStride = isGreyscale ? 1 : 3;
   const channelStride = isGreyscale ? 0 : 1;

@@ -28,8 +28,7 @@ export async function decodePortrait(skia: SkiaApi, dg2: Uint8Array): Promise<Sk
 
 /** Skia reads only the header until the image is drawn, so the limit applies before any pixel. */
 function decodeJpeg(skia: SkiaApi, bytes: Uint8Array): SkImage {
-  // A copy, because `bytes` is a view into DG2 and native Skia takes the whole underlying buffer.
-  const image = decodeImage(skia, bytes.slice());
+  const image = decodeImage(skia, bytes);
   try {
     assertPortraitSize(getImageSize(image));
     return image;

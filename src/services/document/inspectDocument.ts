@@ -22,7 +22,7 @@ export async function inspectDocument(
 
   const files = await authenticateFiles(chipRead, trustStore);
   const mrz = files.mrz ?? parseMrz(BLANK_TD3_MRZ);
-  const chipAuthenticity = judgeCloneCheck(chipRead, files);
+  const chipAuthenticity = await judgeCloneCheck(chipRead, files);
   const areHashesValid =
     files.alteredDataGroups.length === 0 && matchesSignedSecurityInfos(chipRead);
   return {

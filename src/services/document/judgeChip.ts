@@ -16,7 +16,10 @@ import type { AuthenticatedFiles } from './authenticateFiles';
 import type { ChipAuthenticity } from './inspectedDocument';
 
 /** A proof counts only if the key behind it is signed, so an altered key file fails the check. */
-export function judgeCloneCheck(chipRead: ChipRead, files: AuthenticatedFiles): ChipAuthenticity {
+export async function judgeCloneCheck(
+  chipRead: ChipRead,
+  files: AuthenticatedFiles,
+): Promise<ChipAuthenticity> {
   const { cloneCheck, dataGroups } = chipRead;
   if (files.alteredDataGroups.some((number) => number === 14 || number === 15)) return 'failed';
 
@@ -68,7 +71,10 @@ function listsCloneCheck(files: AuthenticatedFiles, dg14: Uint8Array | undefined
 }
 
 /** Anyone can sign an EF.CardSecurity, so its signer must be the document's or a trusted one. */
-function judgeCardSecurity(file: Uint8Array, files: AuthenticatedFiles): ChipAuthenticity {
+async function judgeCardSecurity(
+  file: Uint8Array,
+  files: AuthenticatedFiles,
+): Promise<ChipAuthenticity> {
   const { signedData } = parseCardSecurity(file);
   if (!verifySignedData(signedData)) return 'failed';
 
@@ -76,6 +82,6 @@ function judgeCardSecurity(file: Uint8Array, files: AuthenticatedFiles): ChipAut
   const documentSigner = getSignerCertificate(files.securityObject.signedData);
   const isSignerAccepted =
     equalBytes(signer.encoded, documentSigner.encoded) ||
-    isTrustedDocumentSigner(signer, files.anchors);
+    (await isTrustedDocumentSigner(signer, files.anchors));
   return isSignerAccepted ? 'passed' : 'incomplete';
 }
