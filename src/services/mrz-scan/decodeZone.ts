@@ -26,6 +26,7 @@ interface FieldReading {
 /** A DNI's support number is three letters and six digits, which settles O against 0. */
 const DNI_PREFIX = 'IDESP';
 const DNI_NUMBER_CLASSES = 'AAA9999999';
+const NUMBER_FIELD_LENGTH = 9;
 const DATE_PATTERN = /^(\d\d|<<)(0[1-9]|1[0-2]|<<)(0[1-9]|[12]\d|3[01]|<<)$/;
 const NUMBER_PATTERN = /^[A-Z0-9]+<*$/;
 /** Of a reading among those that satisfy the check digit, which is blind to 6/G, 8/S, 1/L and K/<. */
@@ -85,14 +86,20 @@ function getCheckedIndices([start, end]: MrzRange): number[] {
 
 /** A long number has a filler for its check digit, and continues in the optional data. */
 function getNumberIndices(layout: MrzLayout, mrz: string): number[] {
-  const [start, end] = layout.documentNumber;
-  const continuedLength = parseMrz(mrz).documentNumber.length - (end - start);
+  const continuedLength = parseMrz(mrz).documentNumber.length - NUMBER_FIELD_LENGTH;
   if (continuedLength <= 0) return getCheckedIndices(layout.documentNumber);
   const [continuationStart] = layout.optionalData[0];
   return [
     ...listIndices(layout.documentNumber),
     ...getCheckedIndices([continuationStart, continuationStart + continuedLength]),
   ];
+}
+
+/** Some issuers include in a long number's check digit the filler that interrupts it. */
+function listCheckDigits(value: string): string[] {
+  if (value.length <= NUMBER_FIELD_LENGTH) return [computeCheckDigit(value)];
+  const interrupted = `${value.slice(0, NUMBER_FIELD_LENGTH)}<${value.slice(NUMBER_FIELD_LENGTH)}`;
+  return [value, interrupted].map(computeCheckDigit);
 }
 
 function readField(
@@ -103,7 +110,7 @@ function readField(
   const readings = listReadings(indices.map((index) => distributions[index]));
   const validReadings = readings.filter(({ text }) => {
     const value = text.slice(0, -1);
-    return pattern.test(value) && computeCheckDigit(value) === text.slice(-1);
+    return pattern.test(value) && listCheckDigits(value).includes(text.slice(-1));
   });
   const [best] = validReadings;
   if (!best || best.probability < MIN_CORRECTION_RATIO * readings[0].probability) return undefined;
