@@ -78,7 +78,11 @@ export function ChipSection({ standIns, stores }: SectionProps): ReactElement {
       />
       <PanelChoice
         label="Contactless reader"
-        options={{ On: 'ready', 'Switched off': 'disabled', None: 'unsupported' }}
+        options={{
+          On: 'ready',
+          'Switched off': 'disabled',
+          'None (restarts the app)': 'unsupported',
+        }}
         value={scenario.availability}
         onChange={(availability) => setState({ availability })}
       />

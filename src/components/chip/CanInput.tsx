@@ -7,8 +7,9 @@ import type { KeyFormControl } from '../../hooks/chip/useKeyForm';
 import { CAN_LENGTH, normalizeCan } from '../../services/chip-key/keyForm';
 import { ThemedText } from '../common/ThemedText';
 
-// iOS sends no touches to a view whose opacity is 0.01 or less.
-const hiddenInputStyle = { opacity: 0.02, color: 'transparent' };
+// iOS sends no touches to a view whose opacity is 0.01 or less. The text is tiny so that a tap on
+// any box puts the caret after the last digit.
+const hiddenInputStyle = { opacity: 0.02, color: 'transparent', fontSize: 1 };
 
 interface CanInputProps {
   control: KeyFormControl;

@@ -29,7 +29,7 @@ export function CanKeyPanel({ form, onScan }: CanKeyPanelProps): ReactElement {
         <PillButton
           variant="outlined"
           icon="line-scan"
-          label={t('chip.key.scan.national_id')}
+          label={t('chip.key.scanInstead')}
           onPress={onScan}
         />
         <PillButton

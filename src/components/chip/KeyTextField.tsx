@@ -7,6 +7,9 @@ import type { KeyFormControl } from '../../hooks/chip/useKeyForm';
 import type { KeyField, KeyProblem } from '../../services/chip-key/keyForm';
 import { TextField } from '../common/TextField';
 
+/** Well above the longest way to write a date or a number. */
+const MAX_TEXT_LENGTH = 64;
+
 export type MrzKeyField = Exclude<KeyField, 'can'>;
 
 export interface KeyTextFieldProps extends Omit<ComponentProps<typeof TextField>, 'label'> {
@@ -34,6 +37,7 @@ export function KeyTextField({ control, name, ...fieldProps }: KeyTextFieldProps
       value={value}
       error={error && t(`chip.key.problems.${error.type as KeyProblem}`)}
       keyboardType={getKeyboardType(name)}
+      maxLength={MAX_TEXT_LENGTH}
       autoCapitalize="characters"
       returnKeyType="next"
       submitBehavior="submit"

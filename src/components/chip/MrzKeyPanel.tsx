@@ -9,29 +9,31 @@ import { KeyTextField, type MrzKeyField } from './KeyTextField';
 
 interface MrzKeyPanelProps {
   form: KeyFormState;
+  /** Puts the fields above the guide, so that all three can be checked without scrolling. */
+  isReviewing: boolean;
   onScan: () => void;
 }
 
-export function MrzKeyPanel({ form, onScan }: MrzKeyPanelProps): ReactElement {
+export function MrzKeyPanel({ form, isReviewing, onScan }: MrzKeyPanelProps): ReactElement {
   const { t } = useTranslation();
   const { control, today, setFocus } = form;
-  const { documentType, scannedNumber } = form.values;
-  const isScanned = scannedNumber !== '';
+  const { documentType } = form.values;
   const [focusedField, setFocusedField] = useState<MrzKeyField>('documentNumber');
-  const scanButton = (
-    <PillButton
-      variant="outlined"
-      icon="line-scan"
-      label={isScanned ? t('chip.key.scanAgain') : t(`chip.key.scan.${documentType}`)}
-      onPress={onScan}
-    />
+  const guide = (
+    <>
+      <PillButton
+        variant="outlined"
+        icon="line-scan"
+        label={t(`chip.key.scan.${documentType}`)}
+        onPress={onScan}
+      />
+      <KeyIllustration documentType={documentType} highlight={focusedField} />
+    </>
   );
 
-  // After a scan the fields come first, so that all three can be checked without scrolling.
   return (
     <>
-      {!isScanned && scanButton}
-      {!isScanned && <KeyIllustration documentType={documentType} highlight={focusedField} />}
+      {!isReviewing && guide}
       <KeyTextField
         control={control}
         name="documentNumber"
@@ -55,7 +57,7 @@ export function MrzKeyPanel({ form, onScan }: MrzKeyPanelProps): ReactElement {
         submitBehavior="blurAndSubmit"
         onFocus={() => setFocusedField('expiryDate')}
       />
-      {isScanned && scanButton}
+      {isReviewing && guide}
       {documentType === 'national_id' && (
         <PillButton
           variant="text"

@@ -59,8 +59,8 @@ export function ChipTapIllustration({
 
   return (
     <View aria-hidden className="self-center" style={{ width: size, height: size }}>
-      <View className="absolute inset-0 rounded-full bg-primary opacity-[0.07]" />
-      <View className="absolute inset-[14%] rounded-full bg-primary opacity-[0.07]" />
+      <View className="absolute inset-0 rounded-full bg-hero-end opacity-10" />
+      <View className="absolute inset-[14%] rounded-full bg-hero-end opacity-10" />
       <View
         className="absolute"
         style={{

@@ -8,6 +8,8 @@ import { useChipStore } from '../useStores';
 export interface SaveRead {
   hasFailed: boolean;
   saveAndOpen: () => Promise<void>;
+  dismissFailure: () => void;
+  leaveWithoutSaving: () => void;
 }
 
 /** Every read is logged: on Save, on going back, and in the background, where the app may be ended. */
@@ -17,8 +19,7 @@ export function useSaveRead(): SaveRead {
   const isInBackground = useLifecycleState() === 'background';
   const [hasFailed, setHasFailed] = useState(false);
 
-  // After a failure has been shown, going back leaves.
-  useBackInterception(!hasFailed, async () => {
+  useBackInterception(true, async () => {
     if (await saveRead()) resetStack([]);
     else setHasFailed(true);
   });
@@ -31,8 +32,11 @@ export function useSaveRead(): SaveRead {
     hasFailed,
     async saveAndOpen() {
       const validation = await saveRead();
-      if (!validation) return setHasFailed(true);
+      setHasFailed(!validation);
+      if (!validation) return;
       resetStack([{ name: 'ValidationDetail', params: { id: validation.id } }], 'Validations');
     },
+    dismissFailure: () => setHasFailed(false),
+    leaveWithoutSaving: () => resetStack([]),
   };
 }

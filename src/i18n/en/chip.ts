@@ -36,8 +36,8 @@ export const chip = {
     understoodAs: 'Read as {{date}}',
     useAlternative: 'I meant {{date}}',
     expiredWarning: 'This document has expired. You can still read its chip.',
-    scan: { national_id: 'Scan the back instead', passport: 'Scan the photo page' },
-    scanAgain: 'Scan again',
+    scan: { national_id: 'Scan the back of the card', passport: 'Scan the photo page' },
+    scanInstead: 'Scan the back instead',
     typeDetails: 'Type the document details',
     useCan: 'Use the 6-digit number',
     problems: {
@@ -185,7 +185,7 @@ export const chip = {
       },
       unsupported_algorithm: {
         title: 'The signature cannot be checked',
-        body: 'The issuer signs in a way that Sigilo does not know yet. This says nothing against your document. Update the app or use another document.',
+        body: 'The issuer signs in a way that Sigilo does not know yet. It does not mean that the document is false. Update the app or use another document.',
       },
       unexpected: {
         title: 'The check could not finish',
@@ -197,7 +197,7 @@ export const chip = {
       useTable: { title: 'Lay it on a table', body: 'Then rest the phone on top of it' },
       otherPolling: {
         title: 'Try once more',
-        body: 'The next try searches in another way, which some cards, such as French ones, need',
+        body: 'Some cards, such as French ones, are found only on the next try',
       },
     },
   },

@@ -20,7 +20,7 @@ export const chip: typeof english = {
     title: 'Desbloquea el chip',
     documentType: 'Tipo de documento',
     can: {
-      heading: 'Escribe el número de 6 cifras',
+      heading: 'Escribe las 6 cifras',
       body: 'Está en el anverso, abajo a la derecha. Es el CAN, no tu PIN.',
       label: 'Número de acceso (CAN)',
     },
@@ -39,11 +39,11 @@ export const chip: typeof english = {
     useAlternative: 'Quería decir {{date}}',
     expiredWarning: 'Este documento ha caducado. Aun así puedes leer su chip.',
     scan: { national_id: 'Escanear el reverso', passport: 'Escanear la página' },
-    scanAgain: 'Volver a escanear',
+    scanInstead: 'Escanear el reverso',
     typeDetails: 'Escribir los datos',
     useCan: 'Usar el número de 6 cifras',
     problems: {
-      can_length: 'Escribe las 6 cifras.',
+      can_length: 'Faltan cifras: son 6.',
       number_required: 'Escribe el número del documento.',
       number_characters: 'Usa solo cifras y letras de la A a la Z.',
       number_too_long: 'Un número de pasaporte tiene 9 caracteres como máximo.',
@@ -80,7 +80,7 @@ export const chip: typeof english = {
     },
   },
   mrz: {
-    title: 'Escanea el documento',
+    title: 'Escanea los datos',
     withoutCamera: 'También puedes escribir los datos.',
     typeInstead: 'Prefiero escribirlo',
     example: {
@@ -100,8 +100,8 @@ export const chip: typeof english = {
   scan: {
     title: 'Lee el chip',
     waiting: {
-      national_id: 'Acerca el móvil a la tarjeta',
-      passport: 'Acerca el móvil al pasaporte',
+      national_id: 'Acerca la tarjeta',
+      passport: 'Acerca el pasaporte',
     },
     placement: {
       ios: {
@@ -204,7 +204,7 @@ export const chip: typeof english = {
       useTable: { title: 'Déjalo sobre una mesa', body: 'Y apoya el teléfono encima' },
       otherPolling: {
         title: 'Prueba otra vez',
-        body: 'El próximo intento busca de otra forma, necesaria para algunas tarjetas, como las francesas',
+        body: 'Algunas tarjetas, como las francesas, solo se detectan al siguiente intento',
       },
     },
   },

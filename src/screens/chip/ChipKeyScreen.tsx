@@ -11,8 +11,7 @@ import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { useChipSteps } from '../../hooks/chip/useChipSteps';
 import { useKeyForm } from '../../hooks/chip/useKeyForm';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useChipStore } from '../../hooks/useStores';
+import { useKeyNotice } from '../../hooks/chip/useKeyNotice';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useLeaveConfirmation } from '../../navigation/useLeaveConfirmation';
 import { keyDocumentTypes } from '../../services/chip-key/documentNumber';
@@ -23,15 +22,10 @@ export function ChipKeyScreen(): ReactElement {
   const navigation = useAppNavigation();
   const steps = useChipSteps('key');
   const form = useKeyForm();
-  const { documentType, can, scannedNumber } = form.values;
+  const { documentType, can } = form.values;
   const usesCan = getKeyKind(form.values) === 'can';
-  const KeyPanel = usesCan ? CanKeyPanel : MrzKeyPanel;
   const leaveConfirmation = useLeaveConfirmation(hasEnteredText(form.values));
-  const rejection = useChipStore(({ flow }) =>
-    flow.phase === 'entering_key' ? flow.rejection : undefined,
-  );
-  const scanNotice = scannedNumber && !rejection && !usesCan ? t('chip.key.scanned') : undefined;
-  useAnnouncement(rejection ? t(`chip.key.rejections.${rejection}.title`) : scanNotice);
+  const notice = useKeyNotice(form.values);
 
   function openScanner(): void {
     Keyboard.dismiss();
@@ -41,7 +35,7 @@ export function ChipKeyScreen(): ReactElement {
   return (
     <ScreenLayout
       // A new notice remounts the layout, which scrolls it to the top.
-      key={rejection ?? scannedNumber}
+      key={notice?.message}
       title={t('chip.key.title')}
       headerButton={{ kind: 'back', onPress: navigation.goBack }}
       steps={steps}
@@ -53,15 +47,7 @@ export function ChipKeyScreen(): ReactElement {
         />
       }
     >
-      {rejection && (
-        <Notice
-          tone="danger"
-          icon="key-remove"
-          title={t(`chip.key.rejections.${rejection}.title`)}
-          message={t(`chip.key.rejections.${rejection}.body`)}
-        />
-      )}
-      {scanNotice && <Notice tone="success" message={scanNotice} />}
+      {notice && <Notice {...notice} />}
       <SegmentedControl
         label={t('chip.key.documentType')}
         options={keyDocumentTypes.map((value) => ({
@@ -71,7 +57,11 @@ export function ChipKeyScreen(): ReactElement {
         value={documentType}
         onChange={form.selectDocumentType}
       />
-      <KeyPanel form={form} onScan={openScanner} />
+      {usesCan ? (
+        <CanKeyPanel form={form} onScan={openScanner} />
+      ) : (
+        <MrzKeyPanel form={form} isReviewing={notice !== undefined} onScan={openScanner} />
+      )}
       <ConfirmDialog
         {...leaveConfirmation}
         icon="form-textbox"

@@ -66,7 +66,7 @@ export const tours: Record<string, Tour> = {
     await app.pressButton(app.t('common.continue'));
     await waitForText(app, 'chip.key.problems.personal_number');
     await capture('key-problems');
-    await app.pressButton(app.t('common.back'));
+    await app.pressButton(new RegExp(`^${app.t('common.back')}$`));
     await waitForText(app, 'chip.key.discard.title');
     await capture('key-discard');
   },
@@ -84,12 +84,16 @@ export const tours: Record<string, Tour> = {
     await app.pressButton(app.t('common.continue'));
     await waitForText(app, 'chip.key.rejections.wrong_details.title');
     await capture('key-wrong');
+    await app.getControl('radio', app.t('common.documentKinds.national_id')).click();
+    await readIdCard(app);
+    await waitForText(app, 'chip.key.rejections.can_not_supported.title');
+    await capture('key-can-not-supported');
   },
 
   async 'MRZ scan'(app, capture) {
     await app.setScenario('camera', { scene: 'idCardFront' });
     await openKeyEntry(app);
-    await app.pressButton(app.t('chip.key.scan.national_id'));
+    await app.pressButton(app.t('chip.key.scanInstead'));
     await waitForText(app, 'chip.mrz.guidance.no_zone');
     await capture('mrz-searching');
     await app.setScenario('camera', { scene: 'idCardBack' });
@@ -161,6 +165,22 @@ export const tours: Record<string, Tour> = {
     expired: 'expired',
     'no-portrait': 'undecodablePortrait',
   }),
+
+  async 'incomplete clone check'(app, capture) {
+    // The chip answers INTERNAL AUTHENTICATE with "instruction not supported".
+    await app.page.evaluate(() =>
+      window.sigilo.standIns.chip.scenario.setState({
+        profile: {
+          intercept: (command, respond) =>
+            command.ins === 0x88 ? { data: new Uint8Array(), status: 0x6d00 } : respond(command),
+        },
+      }),
+    );
+    await openKeyEntry(app);
+    await readPassport(app);
+    await waitForText(app, 'chip.result.notices.incomplete.title');
+    await capture('result-incomplete');
+  },
 
   async 'failed save'(app, capture) {
     await app.setScenario('log', { areWritesFailing: true });
