@@ -33,7 +33,7 @@ function readModelLicences(): Licence[] {
   return readdirSync(MODEL_LICENCE_DIRECTORY)
     .sort()
     .map((fileName) => ({
-      name: `Model: ${path.parse(fileName).name}`,
+      name: `${path.parse(fileName).name.replaceAll('-', ' ')} (model)`,
       text: readFileSync(path.join(MODEL_LICENCE_DIRECTORY, fileName), 'utf8'),
     }));
 }
