@@ -1,20 +1,18 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { use, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { use, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../components/common/ConfirmDialog';
-import { useServices } from '../hooks/useServices';
 import { useStores, useVerifyStore } from '../hooks/useStores';
 import { useExpiryCheck } from '../hooks/verify/useExpiryCheck';
+import { useIncomingLinks } from '../hooks/verify/useIncomingLinks';
 import { useVerifyNavigation } from '../hooks/verify/useVerifyNavigation';
-import { containsRequestLink } from '../services/request/readLinkParameters';
 import { isActiveFlow, isLinkOfFlow } from '../store/verify/verifyFlow';
 import { getOpenFlows } from './flows';
 
 /** Opens the request links that the system delivers, and runs the verify flow's background work. */
 export function IncomingLinkHandler(): ReactElement {
   const { t } = useTranslation();
-  const { links } = useServices();
   const { verify } = useStores();
   const container = use(NavigationContainerRefContext);
   const openLink = useVerifyStore((state) => state.openLink);
@@ -25,18 +23,14 @@ export function IncomingLinkHandler(): ReactElement {
   useExpiryCheck();
   useEffect(startDeliveryQueue, [startDeliveryQueue]);
 
-  const receiveLink = useEffectEvent((link: string | null) => {
+  useIncomingLinks((link) => {
     const { flow } = verify.getState();
-    if (!link || !containsRequestLink(link) || isLinkOfFlow(link, flow)) return;
-    const hasOtherFlow = getOpenFlows(container?.getRootState()).some((name) => name !== 'verify');
-    if (hasOtherFlow || isActiveFlow(flow)) setPendingLink(link);
+    const openFlows = getOpenFlows(container?.getRootState());
+    if (openFlows.includes('verify') && isLinkOfFlow(link, flow)) return;
+    const wouldLoseWork = openFlows.some((name) => name !== 'verify' || isActiveFlow(flow));
+    if (wouldLoseWork) setPendingLink(link);
     else void openLink(link);
   });
-
-  useEffect(() => {
-    void links.takeInitialLink().then((link) => receiveLink(link));
-    return links.subscribe((link) => receiveLink(link));
-  }, [links]);
 
   function replaceFlow(): void {
     setPendingLink(undefined);

@@ -7,14 +7,13 @@ import {
   type AnswerDraft,
   type Evidence,
 } from '../../services/answer/answerDraft';
-import { buildAnswer } from '../../services/answer/buildAnswer';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Notice } from '../common/Notice';
 import { SectionLabel } from '../common/SectionLabel';
 import { ThemedText } from '../common/ThemedText';
 import { Touchable } from '../common/Touchable';
-import { Dg1Values } from './Dg1Values';
+import { ProofValues } from './ProofValues';
 
 interface EvidenceOptionProps {
   title: string;
@@ -77,12 +76,7 @@ export function EvidenceChoice({ draft, evidence, onChange }: EvidenceChoiceProp
             isSelected={evidence === 'with_proof'}
             onSelect={() => onChange('with_proof')}
           >
-            <Dg1Values document={draft.document} />
-            {buildAnswer(draft, 'with_proof').activeAuthSignature && (
-              <ThemedText variant="caption" className="px-1">
-                {t('verify.consent.evidence.chipSignature')}
-              </ThemedText>
-            )}
+            <ProofValues draft={draft} />
           </EvidenceOption>
         )}
       </View>

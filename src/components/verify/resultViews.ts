@@ -29,6 +29,15 @@ export function isInProgress(name: ResultName | DeliveryState['status']): boolea
   return name === 'sending' || name === 'retrying' || name === 'queued';
 }
 
+/** The results after which the same link can succeed, with the label of the button that reopens it. */
+export const retryLabelKeys: Partial<
+  Record<ResultName, 'common.tryAgain' | 'verify.result.useAnotherDocument'>
+> = {
+  unreachable: 'common.tryAgain',
+  not_sent: 'common.tryAgain',
+  tampered: 'verify.result.useAnotherDocument',
+};
+
 function getAnswerResultName(delivery: DeliveryState): ResultName {
   if (delivery.status === 'failed') return delivery.reason;
   return delivery.status === 'expired' && delivery.wasPosted

@@ -2,12 +2,12 @@ export const verify = {
   entry: {
     title: 'Verify for a business',
     heading: 'Open their request',
-    body: 'A business sends you a link or shows you a QR code. You see what it asks before anything is read.',
+    body: 'A business sends you a link or shows you a QR code. You see what it asks first.',
     scan: 'Scan QR code',
     scanHint: 'On their screen, counter or letter',
     paste: 'Paste link',
     pasteHint: 'Copy it from their message first',
-    privacy: 'Nothing leaves this phone until you tap Send. Your photo never does.',
+    privacy: 'Nothing about you leaves this phone until you tap Send. Your photo never does.',
     clipboard: {
       title: 'No request link to paste',
       empty: 'Nothing is copied, or pasting was not allowed. Copy the link and try again.',
@@ -41,17 +41,20 @@ export const verify = {
     clock_behind: {
       title: 'This phone’s date is wrong',
       body: 'It is set to a day in the past, so your age cannot be worked out.',
-      nextStep:
-        'Set the date and time automatically in your phone’s settings, then open the link again.',
+      nextStep: 'Set the date and time automatically in your phone’s settings, then try again.',
     },
     log_unavailable: {
       title: 'Your validations cannot be saved',
       body: 'Every answer is logged on this phone first, so nothing was read or sent.',
-      nextStep: 'Free up some storage or check the Validations tab, then open the link again.',
+      nextStep: 'Free up some storage or check the Validations tab, then try again.',
     },
     completed: {
       title: 'You have already answered',
       body: '{{business}} ({{host}}) received your answer to this request.',
+    },
+    undelivered: {
+      title: 'Your answer was not delivered',
+      body: '{{business}} ({{host}}) did not accept it. Open the link again to retry.',
     },
     pending: {
       title: 'Your answer is on its way',
@@ -133,20 +136,16 @@ export const verify = {
         'No data group is sent. The business has to take this app’s word for the answers.',
       with_proof: 'Answers with proof',
       withProofHint: 'The business can check them, and sees all of data group 1:',
-      chipSignature:
-        'Also data group 15, the chip’s public key, and its signature for this request.',
+      chipSignature: 'Data group 15 (chip’s public key) and its signature',
       would_reveal_declined: 'Proof is not offered: it would reveal what you chose not to answer.',
     },
     dg1: {
-      name: 'Name',
-      sex: 'Sex',
-      nationality: 'Nationality',
-      birthDate: 'Date of birth',
-      document: 'Document',
-      documentNumber: 'Number',
-      expiryDate: 'Expires',
-      optionalData: 'Personal number',
-      sexes: { female: 'Female', male: 'Male', unspecified: 'Not stated' },
+      holder: '{{name}} · {{sex}} · Nationality: {{nationality}}',
+      birth: 'Born {{birthDate}}',
+      document: '{{heading}} · {{documentNumber}}',
+      expiry: 'Expiry date {{expiryDate}}',
+      optionalData: 'Personal number {{optionalData}}',
+      sexes: { female: 'Female', male: 'Male', unspecified: 'Sex not stated' },
     },
     warnings: {
       unknown_issuer: {
@@ -226,12 +225,13 @@ export const verify = {
   result: {
     title: 'Result',
     locatorHint: 'Quote it if the business has a question.',
+    useAnotherDocument: 'Use another document',
     logFailed: 'This result could not be saved to your validations. Free up some storage.',
     keepOpen: 'Keep Sigilo open. The answer is held in memory only, and is lost if the app closes.',
-    sending: { title: 'Sending your answer', body: 'It is on its way to {{business}}.' },
+    sending: { title: 'Sending your answer', body: 'Waiting for {{business}} to confirm it.' },
     retrying: {
       title: 'Trying again',
-      body: '{{business}} has not replied yet. Retry {{retryNumber}} of {{retryCount}}.',
+      body: '{{business}} has not confirmed it yet. Retry {{retryNumber}} of {{retryCount}}.',
     },
     queued: {
       title: 'Send when online',
@@ -248,11 +248,11 @@ export const verify = {
     },
     unreachable: {
       title: 'No reply from the business',
-      body: '{{business}} did not confirm your answer after 4 tries. Open their link again later.',
+      body: '{{business}} did not confirm your answer after 4 tries. Try again later.',
     },
     not_sent: {
       title: 'The answer was not sent',
-      body: 'It could not be logged on this phone first. Free up some storage and open the link again.',
+      body: 'It could not be logged on this phone first. Free up some storage and try again.',
     },
     delivery_unknown: {
       title: 'The answer may not have arrived',
@@ -270,7 +270,7 @@ export const verify = {
       title: 'This request has expired',
       body: '{{business}} did not confirm your answer in time. Ask them for a new link.',
     },
-    declined: { title: 'Request declined', body: 'Nothing was sent to {{business}}.' },
+    declined: { title: 'Request declined', body: '{{business}} was not sent anything.' },
     refusal_pending: {
       title: 'Request refused',
       body: '{{business}} will be told that you refused. Nothing about you is sent.',

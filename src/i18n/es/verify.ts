@@ -4,12 +4,12 @@ export const verify: typeof english = {
   entry: {
     title: 'Verificar para una empresa',
     heading: 'Abre su solicitud',
-    body: 'La empresa te envía un enlace o te muestra un código QR. Verás qué pide antes de que se lea nada.',
+    body: 'La empresa te envía un enlace o te muestra un código QR. Antes de nada verás qué pide.',
     scan: 'Escanear código QR',
     scanHint: 'En su pantalla, mostrador o carta',
     paste: 'Pegar enlace',
     pasteHint: 'Cópialo antes de su mensaje',
-    privacy: 'Nada sale de este teléfono hasta que toques Enviar. Tu foto, nunca.',
+    privacy: 'Nada sobre ti sale de este teléfono hasta que toques Enviar. Tu foto, nunca.',
     clipboard: {
       title: 'No hay ningún enlace que pegar',
       empty: 'No has copiado nada o no se permitió pegar. Copia el enlace y vuelve a intentarlo.',
@@ -45,16 +45,20 @@ export const verify: typeof english = {
       title: 'La fecha del teléfono está mal',
       body: 'Marca un día del pasado, así que no se puede calcular tu edad.',
       nextStep:
-        'Activa la fecha y hora automáticas en los ajustes del teléfono y vuelve a abrir el enlace.',
+        'Activa la fecha y hora automáticas en los ajustes del teléfono y vuelve a intentarlo.',
     },
     log_unavailable: {
       title: 'No se pueden guardar tus validaciones',
       body: 'Cada respuesta se registra antes en este teléfono, así que no se ha leído ni enviado nada.',
-      nextStep: 'Libera espacio o revisa la pestaña Validaciones y vuelve a abrir el enlace.',
+      nextStep: 'Libera espacio o revisa la pestaña Validaciones y vuelve a intentarlo.',
     },
     completed: {
       title: 'Ya has respondido',
       body: '{{business}} ({{host}}) recibió tu respuesta a esta solicitud.',
+    },
+    undelivered: {
+      title: 'Tu respuesta no se ha entregado',
+      body: '{{business}} ({{host}}) no la ha aceptado. Abre el enlace otra vez para reintentarlo.',
     },
     pending: {
       title: 'Tu respuesta está en camino',
@@ -136,20 +140,16 @@ export const verify: typeof english = {
         'No se envía ningún grupo de datos. La empresa tiene que fiarse de esta app.',
       with_proof: 'Respuestas con prueba',
       withProofHint: 'La empresa puede comprobarlas y ve todo el grupo de datos 1:',
-      chipSignature:
-        'También el grupo de datos 15, la clave pública del chip, y su firma para esta solicitud.',
+      chipSignature: 'Grupo de datos 15 (clave pública del chip) y su firma',
       would_reveal_declined: 'No se ofrece la prueba: revelaría lo que has decidido no responder.',
     },
     dg1: {
-      name: 'Nombre',
-      sex: 'Sexo',
-      nationality: 'Nacionalidad',
-      birthDate: 'Nacimiento',
-      document: 'Documento',
-      documentNumber: 'Número',
-      expiryDate: 'Caducidad',
-      optionalData: 'Número personal',
-      sexes: { female: 'Mujer', male: 'Hombre', unspecified: 'No consta' },
+      holder: '{{name}} · {{sex}} · Nacionalidad: {{nationality}}',
+      birth: 'Nacimiento: {{birthDate}}',
+      document: '{{heading}} · {{documentNumber}}',
+      expiry: 'Caducidad: {{expiryDate}}',
+      optionalData: 'Número personal: {{optionalData}}',
+      sexes: { female: 'Mujer', male: 'Hombre', unspecified: 'Sexo no indicado' },
     },
     warnings: {
       unknown_issuer: {
@@ -229,13 +229,14 @@ export const verify: typeof english = {
   result: {
     title: 'Resultado',
     locatorHint: 'Indícalo si la empresa tiene alguna duda.',
+    useAnotherDocument: 'Usar otro documento',
     logFailed: 'No se pudo guardar este resultado en tus validaciones. Libera espacio.',
     keepOpen:
       'Mantén Sigilo abierto. La respuesta solo está en memoria y se pierde si se cierra la app.',
-    sending: { title: 'Enviando tu respuesta', body: 'Va de camino a {{business}}.' },
+    sending: { title: 'Enviando tu respuesta', body: 'Esperando a que {{business}} la confirme.' },
     retrying: {
       title: 'Intentándolo de nuevo',
-      body: '{{business}} aún no ha contestado. Reintento {{retryNumber}} de {{retryCount}}.',
+      body: '{{business}} aún no la ha confirmado. Reintento {{retryNumber}} de {{retryCount}}.',
     },
     queued: {
       title: 'Se enviará con conexión',
@@ -255,11 +256,11 @@ export const verify: typeof english = {
     },
     unreachable: {
       title: 'La empresa no contesta',
-      body: '{{business}} no confirmó tu respuesta tras 4 intentos. Vuelve a abrir su enlace más tarde.',
+      body: '{{business}} no confirmó tu respuesta tras 4 intentos. Inténtalo más tarde.',
     },
     not_sent: {
       title: 'La respuesta no se ha enviado',
-      body: 'No se pudo registrar antes en este teléfono. Libera espacio y vuelve a abrir el enlace.',
+      body: 'No se pudo registrar antes en este teléfono. Libera espacio y vuelve a intentarlo.',
     },
     delivery_unknown: {
       title: 'Puede que la respuesta no haya llegado',
@@ -271,13 +272,13 @@ export const verify: typeof english = {
     },
     expired: {
       title: 'Esta solicitud ha caducado',
-      body: 'No se ha enviado nada. Pide un enlace nuevo a {{business}}.',
+      body: 'No se ha enviado nada. Pide a {{business}} un enlace nuevo.',
     },
     expired_after_post: {
       title: 'Esta solicitud ha caducado',
       body: '{{business}} no confirmó tu respuesta a tiempo. Pídeles un enlace nuevo.',
     },
-    declined: { title: 'Solicitud rechazada', body: 'No se ha enviado nada a {{business}}.' },
+    declined: { title: 'Solicitud rechazada', body: '{{business}} no ha recibido nada.' },
     refusal_pending: {
       title: 'Solicitud rechazada',
       body: 'Se avisará a {{business}} de que la has rechazado. No se envía nada sobre ti.',
@@ -296,7 +297,7 @@ export const verify: typeof english = {
     },
     face_mismatch: {
       title: 'No hemos podido confirmar que eres tú',
-      body: 'El selfi ha fallado 3 veces, así que no se ha enviado nada. Pide un enlace nuevo a {{business}}.',
+      body: 'El selfi ha fallado 3 veces, así que no se ha enviado nada. Pide a {{business}} un enlace nuevo.',
     },
   },
 };

@@ -3,7 +3,7 @@ import { buildAnswer, buildRefusal } from '../../services/answer/buildAnswer';
 import type { DeliveryQueue } from '../../services/answer/deliveryQueue';
 import type { FlowContext } from './flowContext';
 import { hasUnconfirmedWarning } from './transitions';
-import type { ConsentFlow } from './verifyFlow';
+import { isSubmitting, type ConsentFlow } from './verifyFlow';
 
 export interface ConsentActions {
   chooseEvidence: (evidence: Evidence) => void;
@@ -19,7 +19,7 @@ export function createConsentActions(context: FlowContext, queue: DeliveryQueue)
 
   function getEditableFlow(): ConsentFlow | undefined {
     const flow = getStep('consent');
-    return flow?.submission === 'submitting' ? undefined : flow;
+    return flow && isSubmitting(flow) ? undefined : flow;
   }
 
   return {

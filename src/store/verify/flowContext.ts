@@ -3,6 +3,7 @@ import { isRequestExpired } from '../../services/request/verificationRequest';
 import type { ValidationDraft } from '../../services/validations/validation';
 import {
   isActiveFlow,
+  isSubmitting,
   narrowFlow,
   type ActiveFlow,
   type FinishedFlow,
@@ -41,7 +42,7 @@ export function createFlowContext(
     finishIfExpired() {
       const flow = getFlow();
       if (!isActiveFlow(flow) || !isRequestExpired(flow.session.request, clock.getNow())) return;
-      if (flow.step === 'consent' && flow.submission === 'submitting') return;
+      if (isSubmitting(flow)) return;
       context.finishFlow(flow.session, { kind: 'expired' }, { status: 'expired' });
     },
 
@@ -54,8 +55,8 @@ export function createFlowContext(
       validationLog.updateValidation(session.row.id, changes).then(Boolean, () => false),
 
     finishFlow(session, outcome, changes) {
-      const { request, row } = session;
-      setFlow({ step: 'finished', request, row, outcome, hasLogFailed: false });
+      const { link, request, row } = session;
+      setFlow({ step: 'finished', link, request, row, outcome, hasLogFailed: false });
       if (!changes) return;
       void context
         .updateRow(session, changes)

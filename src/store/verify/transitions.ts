@@ -25,10 +25,17 @@ export function setApproval(session: Session, kind: ClaimKind, isApproved: boole
 }
 
 export function enterFirstStep(link: string, admission: Admission): VerifyFlow {
-  if (admission.status === 'blocked') return { step: 'blocked', block: admission.block };
+  if (admission.status === 'blocked') return { step: 'blocked', link, block: admission.block };
   if (admission.status === 'expired') {
     const { request, row } = admission;
-    return { step: 'finished', request, row, outcome: { kind: 'expired' }, hasLogFailed: !row };
+    return {
+      step: 'finished',
+      link,
+      request,
+      row,
+      outcome: { kind: 'expired' },
+      hasLogFailed: !row,
+    };
   }
   const { request, row } = admission;
   const failedSelfieCount = row.failedSelfieCount ?? 0;

@@ -44,6 +44,7 @@ export interface ConsentFlow {
 
 export interface FinishedFlow {
   step: 'finished';
+  link: string;
   request: VerificationRequest;
   row?: RowReference;
   outcome: FlowOutcome;
@@ -63,7 +64,10 @@ export type ActiveFlow =
  * Each of those steps can also return to `review`, which drops the chip data, or finish early.
  */
 export type VerifyFlow =
-  { step: 'idle' } | { step: 'blocked'; block: RequestBlock } | ActiveFlow | FinishedFlow;
+  | { step: 'idle' }
+  | { step: 'blocked'; link: string; block: RequestBlock }
+  | ActiveFlow
+  | FinishedFlow;
 
 export type FlowAtStep<Step extends VerifyFlow['step']> = Extract<VerifyFlow, { step: Step }>;
 
@@ -76,6 +80,11 @@ export function narrowFlow<Step extends VerifyFlow['step']>(
 
 export function isActiveFlow(flow: VerifyFlow): flow is ActiveFlow {
   return 'session' in flow;
+}
+
+/** The answer is entering the delivery queue, so the flow can no longer expire or go back. */
+export function isSubmitting(flow: VerifyFlow): boolean {
+  return flow.step === 'consent' && flow.submission === 'submitting';
 }
 
 /** Tapping the link of the flow in progress again only brings the app forward. */

@@ -10,7 +10,7 @@ import { createConsentActions, type ConsentActions } from './consentActions';
 import { createDocumentActions, type DocumentActions } from './documentActions';
 import { createFlowContext } from './flowContext';
 import { enterFirstStep, setApproval } from './transitions';
-import { isActiveFlow, type VerifyFlow } from './verifyFlow';
+import { isActiveFlow, isSubmitting, type VerifyFlow } from './verifyFlow';
 
 export interface VerifyState extends DocumentActions, ConsentActions {
   flow: VerifyFlow;
@@ -75,7 +75,8 @@ export function createVerifyStore(services: Services, chipStore: ChipStore): Ver
 
       returnToReview() {
         const flow = getFlow();
-        if (isActiveFlow(flow)) setFlow({ step: 'review', session: flow.session });
+        if (!isActiveFlow(flow) || isSubmitting(flow)) return;
+        setFlow({ step: 'review', session: flow.session });
       },
 
       endFlow() {
