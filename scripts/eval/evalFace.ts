@@ -52,6 +52,11 @@ runCommand(async () => {
   const labels = readFaceLabels(facesDirectory);
   const runtimes = await loadVisionRuntimes();
   const photos: PhotoMeasurement[] = [];
-  for (const label of labels) photos.push(await measurePhoto(runtimes, facesDirectory, label));
+  for (const label of labels) {
+    const photo = await measurePhoto(runtimes, facesDirectory, label).catch((error: Error) => {
+      throw new Error(`${label.file}: ${error.message}`);
+    });
+    photos.push(photo);
+  }
   printReport(summarizePhotos(photos));
 });
