@@ -12,6 +12,7 @@ const usageTexts = {
     NSCameraUsageDescription:
       'Sigilo uses the camera to scan your document or a QR code and to take a selfie. The pictures stay on this phone.',
     NSFaceIDUsageDescription: 'Sigilo uses Face ID to unlock your validations.',
+    NSPhotoLibraryAddUsageDescription: 'Sigilo saves the covered copy to your photos.',
     NSPhotoLibraryUsageDescription: 'Sigilo opens only the photo that you pick, to cover it.',
   },
   es: {
@@ -19,6 +20,7 @@ const usageTexts = {
     NSCameraUsageDescription:
       'Sigilo usa la cámara para escanear tu documento o un código QR y para hacerte un selfi. Las imágenes se quedan en este teléfono.',
     NSFaceIDUsageDescription: 'Sigilo usa Face ID para desbloquear tus validaciones.',
+    NSPhotoLibraryAddUsageDescription: 'Sigilo guarda la copia tapada en tus fotos.',
     NSPhotoLibraryUsageDescription: 'Sigilo solo abre la foto que elijas, para taparla.',
   },
 };

@@ -65,6 +65,8 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  // jest.mock factories and late-loaded modules need `require`.
+  { files: testFiles, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['src/**'], rules: { 'no-console': 'error' } },
   restrictImports(['index.ts', 'src/adapters/**/*.{ts,tsx}'], []),
   restrictImports(

@@ -14,7 +14,7 @@ import { deferCacheWipeDuring } from './temporaryFiles';
 
 // iOS accepts only its session presets; Android takes the nearest size that the sensor offers.
 const pictureSizes: Record<CameraSubject, string> = {
-  document: Platform.OS === 'ios' ? 'Photo' : '4032x3024',
+  document: Platform.OS === 'ios' ? 'Photo' : '2560x1920',
   mrz: '1920x1080',
   qr: '1920x1080',
   face: '640x480',

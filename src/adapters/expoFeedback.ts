@@ -1,5 +1,5 @@
 import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
-import { speak } from 'expo-speech';
+import { speak, stop } from 'expo-speech';
 
 import type { Feedback, HapticPattern } from '../ports/feedback';
 
@@ -10,12 +10,15 @@ const hapticPlayers: Record<HapticPattern, () => Promise<void>> = {
   error: () => notificationAsync(NotificationFeedbackType.Error),
 };
 
+/** Failures are ignored: the screen shows everything that a haptic or a spoken cue says. */
 export const expoFeedback: Feedback = {
   playHaptic(pattern) {
-    // A device without a vibrator loses nothing that the screen does not also show.
     hapticPlayers[pattern]().catch(() => {});
   },
   speakText(text, languageTag) {
-    speak(text, { language: languageTag });
+    // Utterances queue, so a new cue first stops the previous one.
+    stop()
+      .then(() => speak(text, { language: languageTag }))
+      .catch(() => {});
   },
 };

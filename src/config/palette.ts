@@ -19,6 +19,7 @@ const light = {
   warningTint: '#fff7ed',
   danger: '#b00000',
   dangerTint: '#fff0f0',
+  scrim: '#0a1432a6',
   // The rest are the same in both schemes.
   backdrop: '#0a1432',
   onBackdrop: '#ffffff',
@@ -27,7 +28,6 @@ const light = {
   backdropAccent: '#3ddc84',
   heroStart: '#071f5f',
   heroEnd: '#1c4fc4',
-  scrim: '#0a1432a6',
 };
 
 export type Palette = typeof light;
@@ -54,6 +54,7 @@ const dark: Palette = {
   warningTint: '#3d2814',
   danger: '#ffa3a3',
   dangerTint: '#451b22',
+  scrim: '#000000b8',
 };
 
 export const palettes = { light, dark };

@@ -47,7 +47,7 @@ export function MessagePanel({
   return (
     <View className="grow gap-3">
       <View className="max-h-8 grow" />
-      <View className="items-center gap-2 px-3 pb-3">
+      <View className="items-center gap-2 px-3 pb-4">
         <View className="mb-3">
           <PanelMark icon={icon} tone={tone} />
         </View>

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { ScreenHeader, type HeaderButton, type StepProgress } from './ScreenHeader';
 
 interface ScreenLayoutProps {
@@ -30,6 +31,9 @@ export function ScreenLayout({
 }: ScreenLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { scrollViewRef, contentRef } = useFocusedInputScroll();
+  const [viewport, onViewportLayout] = useMeasuredSize();
+  const [content, onContentLayout] = useMeasuredSize();
+  const isOverflowing = !isFullBleed && content.height > viewport.height + 1;
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
 
@@ -45,17 +49,28 @@ export function ScreenLayout({
         ) : (
           <ScrollView
             ref={scrollViewRef}
+            onLayout={onViewportLayout}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ flexGrow: 1 }}
           >
-            <View ref={contentRef} className="w-full max-w-content grow gap-3 self-center p-4">
+            <View
+              ref={contentRef}
+              onLayout={onContentLayout}
+              className="w-full max-w-content grow gap-3 self-center p-4"
+            >
               {children}
             </View>
           </ScrollView>
         )}
         {footer ? (
-          <View className="w-full max-w-content gap-1.5 self-center px-4 pb-3 pt-2">{footer}</View>
+          <View
+            className={`border-t ${isOverflowing && !isOnBackdrop ? 'border-track' : 'border-transparent'}`}
+          >
+            <View className="w-full max-w-content gap-1.5 self-center px-4 pb-3 pt-2.5">
+              {footer}
+            </View>
+          </View>
         ) : null}
       </KeyboardAvoidingView>
       <View style={{ height: bottomInset }} />

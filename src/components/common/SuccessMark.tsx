@@ -23,7 +23,11 @@ export function SuccessMark(): ReactElement {
   }, [visibleWidth]);
 
   return (
-    <View aria-hidden className="rounded-full bg-success-tint p-4">
+    <View
+      aria-hidden
+      className="rounded-full p-4"
+      style={{ backgroundColor: `${palette.success}22` }}
+    >
       <View className="rounded-full bg-success p-6">
         <View style={{ width: CHECK_SIZE, height: CHECK_SIZE }}>
           <Animated.View style={[{ overflow: 'hidden' }, revealStyle]}>
