@@ -47,7 +47,7 @@ export function SelfieCapturePanel({
 
   return (
     <>
-      <View className="max-h-3 grow" />
+      <View className="-mb-3 max-h-6 grow" />
       <FaceOval
         fraction={progress ? ringFractionByStage[progress.stage] : 0}
         label={t('selfie.progress')}
@@ -59,7 +59,7 @@ export function SelfieCapturePanel({
           </View>
         )}
       </FaceOval>
-      <View className="max-h-2 grow" />
+      <View className="-mb-3 max-h-5 grow" />
       {/* The height fits two lines of body text, so that the oval keeps its size between prompts. */}
       <View className="min-h-[78px] items-center gap-2">
         <ThemedText role="heading" variant="title" color="onBackdrop" className="text-center">

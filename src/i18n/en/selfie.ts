@@ -6,7 +6,7 @@ export const selfie = {
   prompts: {
     preparing: {
       title: 'Getting ready',
-      body: 'In a moment you will be asked to blink slowly.',
+      body: 'You will be asked to blink slowly.',
     },
     no_face: {
       title: 'Put your face in the oval',
@@ -61,7 +61,7 @@ export const selfie = {
   failures: {
     no_match: {
       title: 'That did not match your photo',
-      body: 'Your selfie was not close enough to the photo on your chip.',
+      body: 'Your selfie did not look enough like the photo on your chip.',
     },
     no_blink: {
       title: 'We did not see you blink',
@@ -88,7 +88,7 @@ export const selfie = {
     wait: { title: 'Wait for the prompt', body: 'Keep your eyes open until then' },
     hold: {
       title: 'Keep both eyes closed',
-      body: 'A normal blink is too quick: wait for the buzz',
+      body: 'Open them only after the buzz',
     },
     steady: { title: 'Hold the phone steady', body: 'Rest your elbows on something' },
   },

@@ -8,7 +8,7 @@ export const selfie: typeof english = {
   prompts: {
     preparing: {
       title: 'Preparando',
-      body: 'En un momento te pediremos que parpadees despacio.',
+      body: 'Te pediremos que parpadees despacio.',
     },
     no_face: {
       title: 'Pon la cara en el óvalo',
@@ -90,7 +90,7 @@ export const selfie: typeof english = {
     wait: { title: 'Espera al aviso', body: 'Mantén los ojos abiertos hasta entonces' },
     hold: {
       title: 'Mantén los ojos cerrados',
-      body: 'Un parpadeo normal es demasiado rápido: espera a la vibración',
+      body: 'Ábrelos solo después de la vibración',
     },
     steady: { title: 'Sujeta firme el teléfono', body: 'Apoya los codos en algo' },
   },

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CameraProblemPanel } from '../../components/camera/CameraProblemPanel';
-import { ConfirmDialog } from '../../components/common/ConfirmDialog';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { SelfieCapturePanel } from '../../components/selfie/SelfieCapturePanel';
 import { SelfieFailurePanel } from '../../components/selfie/SelfieFailurePanel';
 import { SelfieFooter } from '../../components/selfie/SelfieFooter';
+import { LeaveStepDialog } from '../../components/verify/LeaveStepDialog';
 import { selfieLimits } from '../../config/limits';
 import { useSelfieCheck } from '../../hooks/selfie/useSelfieCheck';
 import { useCaptureBlock } from '../../hooks/useCaptureBlock';
@@ -53,15 +53,7 @@ function SelfieStep({ flow: { document, session } }: { flow: FlowAtStep<'selfie'
         />
       )}
       {!failure && camera.problem && <CameraProblemPanel camera={camera} />}
-      <ConfirmDialog
-        {...leaveConfirmation}
-        icon="undo-variant"
-        tone="warning"
-        title={t('verify.consent.leave.title')}
-        message={t('verify.consent.leave.message')}
-        confirmLabel={t('verify.consent.leave.confirm')}
-        dismissLabel={t('verify.consent.leave.dismiss')}
-      />
+      <LeaveStepDialog {...leaveConfirmation} />
     </ScreenLayout>
   );
 }

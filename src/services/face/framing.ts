@@ -19,7 +19,7 @@ export interface FramingLimits {
 }
 
 export const INITIAL_FRAMING_LIMITS: FramingLimits = {
-  minBrightness: 35,
+  minBrightness: 28,
   minFaceWidth: 0.3,
   maxFaceWidth: 0.85,
   maxCenterOffset: 0.25,
@@ -28,7 +28,7 @@ export const INITIAL_FRAMING_LIMITS: FramingLimits = {
 
 /** Looser, so that a face near a limit does not restart the attempt while its eyes are closed. */
 export const TRACKING_FRAMING_LIMITS: FramingLimits = {
-  minBrightness: 28,
+  minBrightness: 22,
   minFaceWidth: 0.24,
   maxFaceWidth: 1,
   maxCenterOffset: 0.38,
