@@ -10,5 +10,8 @@ runCommand(async () => {
   if (positionals.length !== 1) throw new Error('Usage: npm run chip:inspect -- <file.json>');
 
   const input = readJsonFile(resolveArgumentPath(positionals[0]), chipFilesSchema);
-  console.log(JSON.stringify(await inspectChipFiles(input, createBundledTrustStore())));
+  const report = await inspectChipFiles(input, createBundledTrustStore()).catch((error: Error) => {
+    throw new Error(`Cannot judge the security object or DG1: ${error.message}`);
+  });
+  console.log(JSON.stringify(report));
 });

@@ -16,6 +16,7 @@ describe('inspectChipFiles', () => {
   it.each([
     ['upper case', { sod: sod.toUpperCase(), country: 'ESP' }],
     ['spaces and line breaks', { sod: `${sod.replace(/../g, '$& ')}\r\n` }],
+    ['no outer tag', { sod: sod.slice(8) }],
     ['a 0x prefix', { sod: `0x${sod}` }],
     ['a two-letter country in lower case', { sod, country: ' es ' }],
     ['null for the optional fields', { sod, country: null, dataGroups: null }],

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
 import { chipLimits } from '../../src/config/limits';
+import { fileTags } from '../../src/emrtd/lds/fileTags';
+import { encodeTlv } from '../../src/emrtd/tlv/encodeTlv';
+import { asn1Tags } from '../../src/emrtd/tlv/tags';
 import {
   authenticateFiles,
   type AuthenticatedFiles,
@@ -36,10 +39,13 @@ const countrySchema = z
 
 export const chipFilesSchema = z.object(
   {
-    sod: hexBytesSchema.refine(
-      (file) => file.length <= chipLimits.maxFileByteCount,
-      `exceeds ${chipLimits.maxFileByteCount} bytes`,
-    ),
+    sod: hexBytesSchema
+      .refine(
+        (file) => file.length <= chipLimits.maxFileByteCount,
+        `exceeds ${chipLimits.maxFileByteCount} bytes`,
+      )
+      // Tools that hand the security object to OpenSSL save it without its outer tag.
+      .transform((file) => (file[0] === asn1Tags.sequence ? encodeTlv(fileTags.sod, file) : file)),
     dataGroups: dataGroupsSchema.nullish(),
     country: countrySchema.nullish(),
   },

@@ -32,6 +32,8 @@ export function recoverRepresentative(
   key: RsaPublicKey,
   signature: Uint8Array,
 ): bigint | undefined {
+  // One surplus byte allows for a sign octet; more could exceed Hermes's BigInt size.
+  if (signature.length > getModulusByteCount(key) + 1) return undefined;
   const value = bytesToNumberBE(signature);
   return value < key.modulus ? pow(value, key.exponent, key.modulus) : undefined;
 }

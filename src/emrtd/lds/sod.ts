@@ -26,8 +26,15 @@ export interface SecurityObject {
 
 /** `file` includes the outer tag 77. */
 export function parseSod(file: Uint8Array): SecurityObject {
-  const [contentInfo] = readChildren(readTlv(file), fileTags.sod);
-  const signedData = readSignedData(contentInfo, securityObjectContentTypes);
+  return readSecurityObject(parseSodEnvelope(file));
+}
+
+/** The CMS structure of EF.SOD, with its content left encoded. */
+export function parseSodEnvelope(file: Uint8Array): SignedData {
+  return readSignedData(readChildren(readTlv(file), fileTags.sod)[0], securityObjectContentTypes);
+}
+
+export function readSecurityObject(signedData: SignedData): SecurityObject {
   const [version, hashAlgorithm, hashList] = readSequence(readTlv(signedData.content));
 
   const dataGroupHashes = new Map<number, Uint8Array>();

@@ -5,6 +5,8 @@ import { expectTag, readChildren, type Tlv } from './readTlv';
 import { asn1Tags } from './tags';
 
 const MAX_SMALL_INTEGER_BYTE_COUNT = 4;
+/** An 8,192-bit modulus with its sign octet. Hermes throws on a BigInt that is much larger. */
+const MAX_INTEGER_BYTE_COUNT = 1025;
 
 export function readSequence(tlv: Tlv | undefined): Tlv[] {
   return readChildren(tlv, asn1Tags.sequence);
@@ -16,9 +18,17 @@ export function readSet(tlv: Tlv | undefined): Tlv[] {
 
 /** Reads an INTEGER as unsigned, because issuers omit the sign octet of moduli and primes. */
 export function readInteger(tlv: Tlv | undefined): bigint {
-  const { value } = expectTag(tlv, asn1Tags.integer);
-  if (value.length === 0) throw new MalformedDataError('INTEGER has no content octets');
-  return bytesToNumberBE(value);
+  return readUnsigned(expectTag(tlv, asn1Tags.integer).value);
+}
+
+/** Reads big-endian `bytes` as a non-negative number. */
+export function readUnsigned(bytes: Uint8Array): bigint {
+  if (bytes.length === 0 || bytes.length > MAX_INTEGER_BYTE_COUNT) {
+    throw new MalformedDataError(
+      `Integer has ${bytes.length} bytes, expected 1 to ${MAX_INTEGER_BYTE_COUNT}`,
+    );
+  }
+  return bytesToNumberBE(bytes);
 }
 
 export function readSmallInteger(tlv: Tlv | undefined): number {

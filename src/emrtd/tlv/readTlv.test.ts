@@ -82,6 +82,12 @@ describe('ASN.1 values', () => {
     expect(readOid(parseHex(encoded))).toBe(oid);
   });
 
+  it('rejects an integer longer than any supported key', () => {
+    expect(() => readInteger(readTlv(encodeTlv(0x02, new Uint8Array(1026))))).toThrow(
+      MalformedDataError,
+    );
+  });
+
   it('adds a sign octet only to an integer whose top bit is set', () => {
     expect(hex.encode(encodeSequence(...[0, 127, 128].map(encodeInteger)))).toBe(
       '300a02010002017f02020080',

@@ -1,5 +1,3 @@
-import { bytesToNumberBE } from '@noble/curves/utils.js';
-
 import type { CurveParameters } from '../../crypto/curveParameters';
 import { findCurveByOid, resolveExplicitCurve, type Curve } from '../../crypto/curves';
 import type { DhParameters } from '../../crypto/dhParameters';
@@ -13,6 +11,7 @@ import {
   readOid,
   readSequence,
   readSmallInteger,
+  readUnsigned,
 } from '../tlv/readAsn1';
 import { readTlv, type Tlv } from '../tlv/readTlv';
 import { asn1Tags } from '../tlv/tags';
@@ -104,10 +103,10 @@ function readCurveParameters(tlv: Tlv | undefined): CurveParameters {
   const yOffset = Math.ceil(generator.length / 2);
   return {
     p: readInteger(prime),
-    a: bytesToNumberBE(readOctetString(a)),
-    b: bytesToNumberBE(readOctetString(b)),
-    Gx: bytesToNumberBE(generator.subarray(1, yOffset)),
-    Gy: bytesToNumberBE(generator.subarray(yOffset)),
+    a: readUnsigned(readOctetString(a)),
+    b: readUnsigned(readOctetString(b)),
+    Gx: readUnsigned(generator.subarray(1, yOffset)),
+    Gy: readUnsigned(generator.subarray(yOffset)),
     n: readInteger(order),
     h: cofactor ? readInteger(cofactor) : 1n,
   };

@@ -67,6 +67,16 @@ describe('no change to a signed byte gives genuine', () => {
     );
   });
 
+  it('in the list of hashes, which is always tampered', async () => {
+    const mutations = arbitraryMutation(rsaSod, parseSod(rsaSod).signedData.content);
+    await fc.assert(
+      fc.asyncProperty(mutations, async (mutated) => {
+        expect(await getVerdict({ sod: mutated })).toBe('tampered');
+      }),
+      { seed: 1 },
+    );
+  });
+
   it.each([1, 2])('in data group %d, which is always tampered', async (number) => {
     await fc.assert(
       fc.asyncProperty(arbitraryMutation(dataGroups.get(number)!), async (file) => {

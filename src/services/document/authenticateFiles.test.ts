@@ -20,7 +20,6 @@ import {
 import { flipByte, overwriteBytes } from '../../../test/support/mutateBytes';
 import { hashes } from '../../crypto/hashes';
 import { cmsOids } from '../../emrtd/cms/signedData';
-import { parseSod } from '../../emrtd/lds/sod';
 import { encodeOid, encodeSequence, encodeTlv } from '../../emrtd/tlv/encodeTlv';
 import { MalformedDataError } from '../../emrtd/tlv/malformedDataError';
 import { readSequence } from '../../emrtd/tlv/readAsn1';

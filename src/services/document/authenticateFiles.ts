@@ -1,8 +1,9 @@
 import type { ChipRead } from '../../emrtd/chipRead';
 import { getSignerCertificate } from '../../emrtd/cms/signedData';
+import { verifySignedData } from '../../emrtd/cms/verifySignedData';
 import { parseDg1 } from '../../emrtd/lds/dg1';
 import type { MrzFields } from '../../emrtd/lds/mrzFields';
-import { parseSod, type SecurityObject } from '../../emrtd/lds/sod';
+import { parseSodEnvelope, readSecurityObject, type SecurityObject } from '../../emrtd/lds/sod';
 import type { TrustAnchor } from '../../emrtd/passive-auth/trustAnchor';
 import {
   matchesListedHash,
@@ -41,7 +42,7 @@ export async function authenticateFiles(
   { sod, dataGroups, expectedIssuingState }: DocumentFiles,
   trustStore: TrustStore,
 ): Promise<AuthenticatedFiles> {
-  const securityObject = parseSod(sod);
+  const securityObject = readSignedObject(sod);
   const mrz = readMrz(securityObject, dataGroups.get(1));
   const issuingCountry = convertToAlpha3(
     mrz?.issuingState ?? expectedIssuingState ?? findSignerState(securityObject) ?? '',
@@ -60,6 +61,17 @@ export async function authenticateFiles(
     isCountryExpected,
     anchors,
   };
+}
+
+/** Content that was altered beyond parsing is evidence of tampering; it then lists no data group. */
+function readSignedObject(sod: Uint8Array): SecurityObject {
+  const signedData = parseSodEnvelope(sod);
+  try {
+    return readSecurityObject(signedData);
+  } catch (error) {
+    if (verifySignedData(signedData)) throw error;
+    return { signedData, version: 0, hashName: 'sha256', dataGroupHashes: new Map() };
+  }
 }
 
 /** A DG1 that was signed as it is must parse; an altered one is evidence, not an error. */
