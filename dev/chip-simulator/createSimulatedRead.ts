@@ -6,6 +6,7 @@ import type {
   ChipReadOutcome,
   ChipReadProgress,
 } from '../../src/ports/chipReader';
+import type { RandomBytes } from '../../src/ports/random';
 import type { ChipContents, ChipProfile } from './chipProfile';
 import { createSeededRandom } from './createSeededRandom';
 import { createSimulatedChip } from './createSimulatedChip';
@@ -14,7 +15,7 @@ import { createSimulatedNfc, type SimulatedNfcOptions } from './createSimulatedN
 export interface SimulatedReadOptions extends Partial<ChipReadOptions> {
   profile?: ChipProfile;
   nfc?: Partial<SimulatedNfcOptions>;
-  seed?: number;
+  readerRandomBytes?: RandomBytes;
 }
 
 /** One read session of the real reader over a simulated chip, for tests and scripts. */
@@ -30,10 +31,14 @@ export interface SimulatedRead {
 /** By default the read uses the chip's MRZ key and includes the portrait. */
 export function createSimulatedRead(
   contents: ChipContents,
-  { profile, nfc: nfcOptions, seed = 0, ...readOptions }: SimulatedReadOptions = {},
+  {
+    profile,
+    nfc: nfcOptions,
+    readerRandomBytes = createSeededRandom(1),
+    ...readOptions
+  }: SimulatedReadOptions = {},
 ): SimulatedRead {
-  const randomBytes = createSeededRandom(seed);
-  const chip = createSimulatedChip(contents, randomBytes, profile);
+  const chip = createSimulatedChip(contents, createSeededRandom(0), profile);
   const commands: Uint8Array[] = [];
   const progress: ChipReadProgress[] = [];
   const nfc = createSimulatedNfc({
@@ -41,7 +46,7 @@ export function createSimulatedRead(
     onExchange: (command) => commands.push(command),
     ...nfcOptions,
   });
-  const session = createChipReader(nfc, randomBytes).createSession({
+  const session = createChipReader(nfc, readerRandomBytes).createSession({
     key: contents.mrzKey,
     needsPortrait: true,
     ...readOptions,

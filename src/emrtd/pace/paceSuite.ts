@@ -27,7 +27,7 @@ const protocols = [
 ] as const;
 
 function getProtocolIndex(oid: string): number {
-  const protocolArc = oid.split('.').at(-2);
+  const [protocolArc] = oid.split('.').slice(-2);
   return protocols.findIndex(({ arc }) => arc === protocolArc);
 }
 

@@ -12,6 +12,7 @@ import { listPaceInfos, parseSecurityInfos } from '../lds/securityInfos';
 import { listPaceSuites, type PaceSuite } from '../pace/paceSuite';
 import { performPace, type PaceResult } from '../pace/performPace';
 import { SecureChannel } from '../secure-messaging/secureChannel';
+import { parseIfWellFormed } from '../tlv/malformedDataError';
 import { readCardAccess } from './readCardAccess';
 import { getReadFailure, isCausedByChip } from './readFailure';
 import type { ChipAccess } from './readState';
@@ -71,12 +72,9 @@ function chooseError(paceError: unknown, bacError: unknown): unknown {
 }
 
 function listOfferedSuites(cardAccess: Uint8Array | undefined): PaceSuite[] {
-  try {
-    return cardAccess ? listPaceSuites(listPaceInfos(parseSecurityInfos(cardAccess))) : [];
-  } catch (error) {
-    if (isCausedByChip(error)) return [];
-    throw error;
-  }
+  const paceInfos =
+    cardAccess && parseIfWellFormed(() => listPaceInfos(parseSecurityInfos(cardAccess)));
+  return listPaceSuites(paceInfos ?? []);
 }
 
 /** A chip that refuses an extended step rejects a resend, so PACE restarts from MSE:Set AT. */

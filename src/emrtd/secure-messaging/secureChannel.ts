@@ -16,6 +16,7 @@ import {
 import { ChipError, SessionEndedError } from '../iso7816/chipError';
 import { statusWords } from '../iso7816/statusWords';
 import { encodeTlv } from '../tlv/encodeTlv';
+import { parseIfWellFormed } from '../tlv/malformedDataError';
 import { findTlv, readTlvList } from '../tlv/readTlv';
 import {
   computeSessionMac,
@@ -53,7 +54,7 @@ function protectCommand(session: SecureSession, command: CommandApdu): CommandAp
 }
 
 function unprotectResponse(session: SecureSession, response: ResponseApdu): ResponseApdu {
-  const dataObjects = readTlvList(response.data);
+  const dataObjects = parseIfWellFormed(() => readTlvList(response.data)) ?? [];
   const mac = dataObjects.pop();
   const expectedMac = computeSessionMac(session, ...dataObjects.map(({ encoded }) => encoded));
   if (mac?.tag !== secureMessagingTags.mac || !equalBytes(mac.value, expectedMac)) {
