@@ -5,18 +5,18 @@ type FixedBox = [label: FieldLabel, x: number, y: number, width: number, height:
 
 /** Where the drawn ID card prints its fields, in the drawing's units. */
 const fixedBoxes: FixedBox[] = [
-  ['photo', 32, 146, 269, 356],
-  ['personalNumber', 386, 104, 200, 38],
-  ['name', 324, 170, 76, 34],
-  ['name', 324, 230, 72, 34],
-  ['sex', 324, 290, 30, 34],
-  ['nationality', 424, 290, 64, 34],
-  ['birthDate', 634, 290, 164, 34],
-  ['issueDate', 324, 350, 164, 34],
-  ['expiryDate', 524, 350, 164, 34],
-  ['documentNumber', 324, 410, 176, 34],
-  ['signature', 394, 452, 202, 66],
-  ['can', 680, 468, 140, 40],
+  ['photo', 24, 133, 287, 380],
+  ['personalNumber', 374, 94, 258, 42],
+  ['name', 333, 156, 64, 25],
+  ['name', 333, 231, 62, 25],
+  ['sex', 333, 281, 26, 25],
+  ['nationality', 441, 281, 56, 25],
+  ['birthDate', 673, 281, 136, 25],
+  ['issueDate', 333, 330, 138, 25],
+  ['expiryDate', 499, 330, 138, 25],
+  ['documentNumber', 333, 381, 148, 25],
+  ['signature', 384, 420, 202, 68],
+  ['can', 664, 444, 150, 40],
 ];
 
 /** Returns the same boxes for every image, scaled to its size. */

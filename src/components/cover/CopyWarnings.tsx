@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { UncheckedSide } from '../../hooks/cover/useCopyReview';
 import type { NamedField, SideName } from '../../services/redaction/region';
-import type { CoverSide } from '../../store/cover/coverJob';
 import { Notice } from '../common/Notice';
 import { PillButton } from '../common/PillButton';
 
 interface CopyWarningsProps {
-  uncheckedSides: readonly CoverSide[];
+  uncheckedSides: readonly UncheckedSide[];
   exposingFields: readonly NamedField[];
   onRetry: (sideName: SideName) => void;
 }
@@ -21,14 +21,14 @@ export function CopyWarnings({
   const fields = exposingFields.map((label) => t(`cover.fields.${label}`)).join(', ');
   return (
     <>
-      {uncheckedSides.map(({ name, detection }) => {
-        const hasFailed = detection.status === 'failed';
+      {uncheckedSides.map(({ name, status }) => {
+        const hasFailed = status === 'failed';
         return (
           <Notice
             key={name}
             tone="warning"
             icon={hasFailed ? 'alert-outline' : 'timer-sand'}
-            title={t(`cover.warnings.${hasFailed ? 'failed' : 'running'}.${name}`)}
+            title={t(`cover.warnings.${status}.${name}`)}
             message={t('cover.warnings.checkYourself')}
           >
             {hasFailed && (

@@ -1,4 +1,3 @@
-import type { SkFont } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
@@ -10,26 +9,20 @@ import { usePageGestures } from '../../hooks/cover/usePageGestures';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { toViewBox } from '../../services/redaction/viewport';
 import { RegionShapes, SelectionShape } from './RegionShapes';
-import { WatermarkShape } from './WatermarkShape';
+import { WatermarkShape, type Watermark } from './WatermarkShape';
 
 const PAGE_MARGIN = 8;
 
 interface PageCanvasProps {
   editor: PageEditor;
-  pageUri: string;
-  watermarkText: string;
-  watermarkFont: SkFont | undefined;
+  pageUri: string | undefined;
+  watermark: Watermark | undefined;
 }
 
-export function PageCanvas({
-  editor,
-  pageUri,
-  watermarkText,
-  watermarkFont,
-}: PageCanvasProps): ReactElement {
+export function PageCanvas({ editor, pageUri, watermark }: PageCanvasProps): ReactElement {
   const { t } = useTranslation();
   const [viewSize, onLayout] = useMeasuredSize();
-  const pageSize = editor.side.crop.size;
+  const pageSize = editor.pageSize;
   const frame = { imageSize: pageSize, viewSize, margin: PAGE_MARGIN };
   const { gesture, viewport, dragged } = usePageGestures(editor, frame);
   const { x, y, width, height } = toViewBox(viewport, { x: 0, y: 0, ...pageSize });
@@ -54,9 +47,7 @@ export function PageCanvas({
         <View aria-hidden className="absolute inset-0">
           <Svg {...viewSize}>
             <G transform={`translate(${x} ${y}) scale(${viewport.scale})`}>
-              {watermarkFont && (
-                <WatermarkShape font={watermarkFont} text={watermarkText} pageSize={pageSize} />
-              )}
+              {watermark && <WatermarkShape {...watermark} pageSize={pageSize} />}
               <RegionShapes
                 regions={editor.regions}
                 omittedId={dragged?.isSelected ? editor.selected?.id : undefined}

@@ -53,7 +53,7 @@ function SelectionStatus({
 
 function HintStatus({ editor }: PageStatusBarProps): ReactElement {
   const { t } = useTranslation();
-  const isDetecting = editor.side.detection.status === 'running';
+  const { isDetecting } = editor;
   const hint = editor.isFull
     ? t('cover.editor.limitReached', { limit: coverLimits.maxRegionCountPerSide })
     : t(isDetecting ? 'cover.editor.detecting' : 'cover.editor.hint');

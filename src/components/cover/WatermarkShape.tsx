@@ -1,26 +1,23 @@
-import type { SkFont } from '@shopify/react-native-skia';
 import { memo, type ReactElement } from 'react';
 import { ClipPath, Defs, G, Rect, Text } from 'react-native-svg';
 
 import { fontFamilies } from '../../config/typography';
 import type { Size } from '../../services/imaging/geometry';
 import { getWatermarkOrigins, watermarkStyle } from '../../services/redaction/watermark';
-import { normalizeWatermarkText } from '../../services/redaction/watermarkText';
 
-interface WatermarkShapeProps {
-  font: SkFont;
+export interface Watermark {
   text: string;
-  pageSize: Size;
+  /** In page pixels. */
+  textWidth: number;
 }
 
 /** The export's watermark as SVG, in page pixels, so that it follows each keystroke. */
 export const WatermarkShape = memo(function WatermarkShape({
-  font,
   text,
+  textWidth,
   pageSize,
-}: WatermarkShapeProps): ReactElement {
+}: Watermark & { pageSize: Size }): ReactElement {
   const { color, opacity, angleDegrees, fontSize } = watermarkStyle;
-  const normalizedText = normalizeWatermarkText(text);
   const center = `${pageSize.width / 2} ${pageSize.height / 2}`;
   return (
     <G clipPath="url(#watermark-page)">
@@ -30,7 +27,7 @@ export const WatermarkShape = memo(function WatermarkShape({
         </ClipPath>
       </Defs>
       <G transform={`translate(${center}) rotate(${angleDegrees})`}>
-        {getWatermarkOrigins(font, normalizedText, pageSize).map(({ x, y }, index) => (
+        {getWatermarkOrigins(textWidth, pageSize).map(({ x, y }, index) => (
           <Text
             key={index}
             x={x}
@@ -40,7 +37,7 @@ export const WatermarkShape = memo(function WatermarkShape({
             fontFamily={fontFamilies.semiBold}
             fontSize={fontSize}
           >
-            {normalizedText}
+            {text}
           </Text>
         ))}
       </G>

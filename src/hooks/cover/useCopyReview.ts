@@ -1,15 +1,25 @@
 import { useMemo } from 'react';
 
 import { listExposingFields } from '../../services/redaction/fields';
-import { placeRegions, type NamedField, type PlacedRegion } from '../../services/redaction/region';
-import { listSides, type CoverSide } from '../../store/cover/coverJob';
+import {
+  placeRegions,
+  type NamedField,
+  type PlacedRegion,
+  type SideName,
+} from '../../services/redaction/region';
+import { listSides } from '../../store/cover/coverJob';
 import { useCoverStore } from '../useStores';
+
+/** A side on which nothing is hidden by default, as its detection has given no result. */
+export interface UncheckedSide {
+  name: SideName;
+  status: 'running' | 'failed';
+}
 
 export interface CopyReview {
   /** The regions that are on a page, of both sides. */
   regions: PlacedRegion[];
-  /** Sides whose detection is running or has failed, so nothing on them is hidden by default. */
-  uncheckedSides: CoverSide[];
+  uncheckedSides: UncheckedSide[];
   exposingFields: NamedField[];
 }
 
@@ -22,7 +32,9 @@ export function useCopyReview(): CopyReview {
     const regions = sides.flatMap(({ name, crop }) => placeRegions(allRegions, name, crop));
     return {
       regions,
-      uncheckedSides: sides.filter((side) => side.detection.status !== 'done'),
+      uncheckedSides: sides.flatMap(({ name, detection: { status } }) =>
+        status === 'done' ? [] : [{ name, status }],
+      ),
       exposingFields: listExposingFields(regions),
     };
   }, [sidesByName, allRegions]);

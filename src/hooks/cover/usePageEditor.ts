@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
 
-import { getBoxCenter, type Box } from '../../services/imaging/geometry';
+import { getBoxCenter, type Box, type Size } from '../../services/imaging/geometry';
 import { fitBoxToPage } from '../../services/redaction/boxDrag';
+import type { Crop } from '../../services/redaction/crop';
 import {
   countFreeRegions,
   deleteRegions,
@@ -10,10 +11,9 @@ import {
   setRegionBox,
   setRegionsHidden,
 } from '../../services/redaction/edits';
-import { placeRegions, type PlacedRegion } from '../../services/redaction/region';
+import { placeRegions, type PlacedRegion, type SideName } from '../../services/redaction/region';
 import { findFieldRegions } from '../../services/redaction/repeats';
 import { NO_ZOOM, type Zoom } from '../../services/redaction/viewport';
-import type { CoverSide } from '../../store/cover/coverJob';
 import { useServices } from '../useServices';
 import { useCoverStore } from '../useStores';
 
@@ -22,7 +22,9 @@ const BUTTON_ZOOM_FACTOR = 2.5;
 const NEW_BOX_SIZE = { width: 400, height: 100 };
 
 export interface PageEditor {
-  side: CoverSide;
+  sideName: SideName;
+  pageSize: Size;
+  isDetecting: boolean;
   regions: PlacedRegion[];
   selected: PlacedRegion | undefined;
   isFull: boolean;
@@ -39,11 +41,11 @@ export interface PageEditor {
 }
 
 /** The selection, zoom and edits of the page on show. */
-export function usePageEditor(side: CoverSide): PageEditor {
+export function usePageEditor(name: SideName, crop: Crop): PageEditor {
   const { feedback } = useServices();
   const allRegions = useCoverStore((state) => state.history.present.regions);
   const applyEdit = useCoverStore((state) => state.applyEdit);
-  const { name, crop } = side;
+  const isDetecting = useCoverStore((state) => state.sides[name]?.detection.status === 'running');
   const regions = useMemo(() => placeRegions(allRegions, name, crop), [allRegions, name, crop]);
   const [selectedId, setSelectedId] = useState<number>();
   const [view, setView] = useState({ crop, zoom: NO_ZOOM });
@@ -88,7 +90,9 @@ export function usePageEditor(side: CoverSide): PageEditor {
   }
 
   return {
-    side,
+    sideName: name,
+    pageSize: crop.size,
+    isDetecting,
     regions,
     selected,
     isFull: countFreeRegions(allRegions, name) <= 0,

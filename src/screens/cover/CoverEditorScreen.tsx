@@ -12,7 +12,8 @@ import { EditorBody } from './EditorBody';
 export function CoverEditorScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const side = useCoverStore((state) => state.sides[state.activeSideName]);
+  const sideName = useCoverStore((state) => state.activeSideName);
+  const crop = useCoverStore((state) => state.sides[sideName]?.crop);
   const loadWatermarkFont = useCoverStore((state) => state.loadWatermarkFont);
   const leaveConfirmation = useLeaveConfirmation(true);
 
@@ -28,7 +29,7 @@ export function CoverEditorScreen(): ReactElement {
       headerButton={{ kind: 'back', onPress: navigation.goBack }}
       steps={coverProgress.editor}
     >
-      {side && <EditorBody side={side} />}
+      {crop && <EditorBody sideName={sideName} crop={crop} />}
       <ConfirmDialog
         {...leaveConfirmation}
         icon="trash-can-outline"

@@ -12,17 +12,18 @@ import { usePageEditor } from '../../hooks/cover/usePageEditor';
 import { useUnprintableMessage } from '../../hooks/cover/useUnprintableMessage';
 import { useCoverStore } from '../../hooks/useStores';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { Crop } from '../../services/redaction/crop';
+import type { SideName } from '../../services/redaction/region';
 import { needsRecipient, normalizeWatermarkText } from '../../services/redaction/watermarkText';
-import type { CoverSide } from '../../store/cover/coverJob';
 import { EditorControls } from './EditorControls';
 import { EditorStage } from './EditorStage';
 
 const { maxWatermarkLength } = coverLimits;
 
-export function EditorBody({ side }: { side: CoverSide }): ReactElement {
+export function EditorBody({ sideName, crop }: { sideName: SideName; crop: Crop }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const editor = usePageEditor(side);
+  const editor = usePageEditor(sideName, crop);
   const watermarkText = useCoverStore((state) => state.watermarkText);
   const setWatermarkText = useCoverStore((state) => state.setWatermarkText);
   const watermarkError = useUnprintableMessage(watermarkText);
@@ -44,7 +45,7 @@ export function EditorBody({ side }: { side: CoverSide }): ReactElement {
 
   return (
     <EditorLayout
-      pageSize={side.crop.size}
+      pageSize={crop.size}
       isTyping={isTyping}
       stage={<EditorStage editor={editor} />}
       footer={

@@ -24,7 +24,7 @@ export function EditorControls({ editor }: { editor: PageEditor }): ReactElement
   return (
     <>
       <CopyWarnings
-        uncheckedSides={uncheckedSides.filter((side) => side.detection.status === 'failed')}
+        uncheckedSides={uncheckedSides.filter((side) => side.status === 'failed')}
         exposingFields={exposingFields}
         onRetry={retryDetection}
       />

@@ -9,15 +9,23 @@ import { useCoverStore } from '../../hooks/useStores';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { createPageUri } from '../../services/redaction/displayImage';
 import type { SideName } from '../../services/redaction/region';
+import { measureText } from '../../services/redaction/watermark';
+import { normalizeWatermarkText } from '../../services/redaction/watermarkText';
 
 /** The editor's dark half: the page with its toolbar and status bar. */
 export function EditorStage({ editor }: { editor: PageEditor }): ReactElement {
   const navigation = useAppNavigation();
   const { skia } = useServices();
   const job = useCoverStore((state) => state);
-  const { name, page } = editor.side;
-  const { isGreyscale } = job;
-  const pageUri = useMemo(() => createPageUri(skia, page, isGreyscale), [skia, page, isGreyscale]);
+  const { sideName: name } = editor;
+  const { isGreyscale, watermarkFont } = job;
+  const page = job.sides[name]?.page;
+  const text = normalizeWatermarkText(job.watermarkText);
+  const watermark = watermarkFont && { text, textWidth: measureText(watermarkFont, text) };
+  const pageUri = useMemo(
+    () => page && createPageUri(skia, page, isGreyscale),
+    [skia, page, isGreyscale],
+  );
 
   function showSide(sideName: SideName): void {
     if (job.sides[sideName]) job.selectSide(sideName);
@@ -41,12 +49,7 @@ export function EditorStage({ editor }: { editor: PageEditor }): ReactElement {
         onRedo={job.redoEdit}
         onCrop={openCrop}
       />
-      <PageCanvas
-        editor={editor}
-        pageUri={pageUri}
-        watermarkText={job.watermarkText}
-        watermarkFont={job.watermarkFont}
-      />
+      <PageCanvas editor={editor} pageUri={pageUri} watermark={watermark} />
       <PageStatusBar editor={editor} />
     </>
   );

@@ -98,7 +98,7 @@ function listQuads(
     const side = measureSide(line, corners[index][topIndex], corners[index][bottomIndex]);
     return side ? [{ index, side }] : [];
   });
-  const measureBetween = (index: number, leftIndex: number, rightIndex: number) =>
+  const measureBetween = (index: number, leftIndex: number, rightIndex: number): Side | undefined =>
     measureSide(lines[index], corners[index][leftIndex], corners[index][rightIndex]);
 
   const candidates: QuadCandidate[] = [];

@@ -1,11 +1,11 @@
 import { coverLimits } from '../../config/limits';
-import { getIntersectionArea, type Box } from '../imaging/geometry';
+import { clipPolygon, getPolygonArea } from '../edges/polygon';
+import type { Box } from '../imaging/geometry';
 import type { Crop } from './crop';
 import { isHiddenByPreset, type PresetName } from './presets';
-import { isNamedField, mapBoxToPhoto, placeRegions, type Region, type SideName } from './region';
+import { isNamedField, mapBoxToPhoto, type Region, type SideName } from './region';
 import { hideWithRepeats, revealWithRepeats } from './repeats';
 
-/** A drawn box over this much of a suggestion hides that value, and so its repeats. */
 const COVERED_AREA_RATIO = 0.7;
 
 /** What undo and redo restore. */
@@ -32,11 +32,13 @@ export function setRegionsHidden(edits: Edits, ids: readonly number[], isHidden:
   return { regions, presetName: changesField ? 'custom' : edits.presetName };
 }
 
-/** Sets every named field. Drawn boxes stay as they are, and `custom` changes no region. */
+/** Sets every named field. What the holder has drawn over stays hidden; `custom` changes nothing. */
 export function applyPreset(edits: Edits, presetName: PresetName): Edits {
   if (presetName === 'custom') return { ...edits, presetName };
   const fields = edits.regions.filter((region) => isNamedField(region.label));
-  const hiddenFields = fields.filter(({ label }) => isHiddenByPreset(presetName, label));
+  const hiddenFields = fields.filter(
+    (field) => isHiddenByPreset(presetName, field.label) || isUnderDrawnBox(field, edits.regions),
+  );
   const regions = hideWithRepeats(revealWithRepeats(edits.regions, fields), hiddenFields);
   return { regions, presetName };
 }
@@ -44,29 +46,41 @@ export function applyPreset(edits: Edits, presetName: PresetName): Edits {
 /** Adds a hidden box, given in page pixels. A side at its limit is left as it is. */
 export function drawRegion(edits: Edits, sideName: SideName, crop: Crop, box: Box): Edits {
   if (countFreeRegions(edits.regions, sideName) <= 0) return edits;
-  const coveredIds = placeRegions(edits.regions, sideName, crop)
-    .filter((region) => region.label !== 'drawn' && isMostlyCovered(region.box, box))
-    .map((region) => region.id);
-  const { regions, presetName } = setRegionsHidden(edits, coveredIds, true);
   const drawn: Region = {
-    id: getNextRegionId(regions),
+    id: getNextRegionId(edits.regions),
     sideName,
     quad: mapBoxToPhoto(box, crop),
     label: 'drawn',
     repeatedLabels: [],
     isHidden: true,
   };
-  return { regions: [...regions, drawn], presetName };
+  return hideCoveredRegions({ ...edits, regions: [...edits.regions, drawn] }, drawn);
 }
 
-export function isMostlyCovered(box: Box, cover: Box): boolean {
-  return getIntersectionArea(box, cover) >= COVERED_AREA_RATIO * box.width * box.height;
+function hideCoveredRegions(edits: Edits, cover: Region): Edits {
+  const coveredIds = edits.regions
+    .filter((region) => region.label !== 'drawn' && isUnderDrawnBox(region, [cover]))
+    .map((region) => region.id);
+  return setRegionsHidden(edits, coveredIds, true);
+}
+
+/** Whether the holder has hidden the value in `region` by drawing over most of it. */
+export function isUnderDrawnBox(region: Region, regions: readonly Region[]): boolean {
+  const minArea = COVERED_AREA_RATIO * getPolygonArea(region.quad);
+  return regions.some(
+    ({ label, isHidden, sideName, quad }) =>
+      label === 'drawn' &&
+      isHidden &&
+      sideName === region.sideName &&
+      getPolygonArea(clipPolygon(region.quad, quad)) >= minArea,
+  );
 }
 
 export function setRegionBox(edits: Edits, id: number, crop: Crop, box: Box): Edits {
   const quad = mapBoxToPhoto(box, crop);
   const regions = edits.regions.map((region) => (region.id === id ? { ...region, quad } : region));
-  return { ...edits, regions };
+  const moved = regions.find((region) => region.id === id);
+  return moved ? hideCoveredRegions({ ...edits, regions }, moved) : edits;
 }
 
 export function deleteRegions(edits: Edits, isDeleted: (region: Region) => boolean): Edits {

@@ -1,7 +1,7 @@
 import type { Suggestion } from '../../ports/textDetector';
 import { getIntersectionArea, type Box } from '../imaging/geometry';
 import type { Crop } from './crop';
-import { countFreeRegions, getNextRegionId, isMostlyCovered, type Edits } from './edits';
+import { countFreeRegions, getNextRegionId, isUnderDrawnBox, type Edits } from './edits';
 import { isHiddenByPreset } from './presets';
 import {
   isNamedField,
@@ -32,23 +32,21 @@ export function addSuggestions(
   );
   const firstId = getNextRegionId(edits.regions);
   const placed = placeRegions(kept, sideName, crop);
-  const covers = placed.filter((region) => region.label === 'drawn' && region.isHidden);
   const added = selectSuggestions(suggestions, placed, countFreeRegions(kept, sideName)).map(
     ({ box, ...description }, index): Region => ({
       ...description,
       id: firstId + index,
       sideName,
       quad: mapBoxToPhoto(box, crop),
-      isHidden:
-        isHiddenByPreset(edits.presetName, description.label) ||
-        covers.some((cover) => isMostlyCovered(box, cover.box)),
+      isHidden: false,
     }),
   );
-  const hidden = [...kept, ...added].filter((region) => region.isHidden);
-  const repeats = new Set(findVisibleRepeats(added, hidden));
-  const settled = added.map((region) =>
-    repeats.has(region) ? { ...region, isHidden: true } : region,
+  const targets = added.filter(
+    (region) => isHiddenByPreset(edits.presetName, region.label) || isUnderDrawnBox(region, kept),
   );
+  const sources = [...kept.filter((region) => region.isHidden), ...targets];
+  const hidden = new Set([...targets, ...findVisibleRepeats(added, sources)]);
+  const settled = added.map((region) => ({ ...region, isHidden: hidden.has(region) }));
   return { ...edits, regions: [...kept, ...settled] };
 }
 

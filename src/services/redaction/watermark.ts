@@ -30,10 +30,13 @@ export function findUnprintableCharacters(font: SkFont, text: string): string[] 
   return characters.filter((character) => font.getGlyphIDs(character, 1)[0] === MISSING_GLYPH_ID);
 }
 
+export function measureText(font: SkFont, text: string): number {
+  return font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, width) => sum + width, 0);
+}
+
 /** Where each tile's baseline starts, in a frame centred on the page and turned by the angle. */
-export function getWatermarkOrigins(font: SkFont, text: string, pageSize: Size): Point[] {
+export function getWatermarkOrigins(textWidth: number, pageSize: Size): Point[] {
   const { gap, rowSpacing } = watermarkStyle;
-  const textWidth = font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, w) => sum + w, 0);
   const tileWidth = textWidth + gap;
   const radius = Math.hypot(pageSize.width, pageSize.height) / 2;
   const origins: Point[] = [];
@@ -59,7 +62,7 @@ export function drawWatermark(
   canvas.save();
   canvas.translate(pageSize.width / 2, pageSize.height / 2);
   canvas.rotate(watermarkStyle.angleDegrees, 0, 0);
-  for (const { x, y } of getWatermarkOrigins(font, text, pageSize)) {
+  for (const { x, y } of getWatermarkOrigins(measureText(font, text), pageSize)) {
     canvas.drawText(text, x, y, paint, font);
   }
   canvas.restore();

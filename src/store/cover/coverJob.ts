@@ -24,6 +24,10 @@ export type Detection =
   | { status: 'failed' }
   | { status: 'done'; document: DocumentSummary };
 
+/**
+ * Pass its Skia objects to no component as a prop: in development React copies changed props into
+ * the performance timeline, and under CanvasKit each of them refers to the whole heap.
+ */
 export interface CoverSide {
   name: SideName;
   photo: SkImage;
