@@ -1,11 +1,11 @@
 import type { HashName } from '../../src/crypto/hashes';
-import type { MrzKey } from '../../src/emrtd/chipRead';
 import { CARD_SECURITY_CONTENT_TYPE } from '../../src/emrtd/lds/cardSecurity';
 import type { AdditionalDetails } from '../../src/emrtd/lds/dg11';
 import { fileTags } from '../../src/emrtd/lds/fileTags';
 import { parseMrz } from '../../src/emrtd/lds/parseMrz';
 import { encodeInteger, encodeOid, encodeSequence, encodeTlv } from '../../src/emrtd/tlv/encodeTlv';
 import { asn1Tags } from '../../src/emrtd/tlv/tags';
+import type { ChipContents } from '../chip-simulator/chipProfile';
 import {
   createActiveAuthenticationKey,
   createChipAuthenticationKey,
@@ -42,18 +42,7 @@ export interface DocumentOptions {
   signer?: TestSigner;
 }
 
-/** A chip's files, with the secrets that a simulator needs to act as that chip. */
-export interface SpecimenDocument {
-  sod: Uint8Array;
-  dataGroups: ReadonlyMap<number, Uint8Array>;
-  cardAccess?: Uint8Array;
-  cardSecurity?: Uint8Array;
-  mrzKey: MrzKey;
-  can?: string;
-  chipAuthenticationPrivateKey?: bigint;
-  /** The Active Authentication response. */
-  signChallenge?: (challenge: Uint8Array) => Uint8Array;
-}
+export type SpecimenDocument = ChipContents;
 
 /** Builds and signs a document. The same options always give the same bytes. */
 export function buildDocument(options: DocumentOptions = {}): SpecimenDocument {

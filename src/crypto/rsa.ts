@@ -18,7 +18,7 @@ export interface PssParameters {
   saltLength: number;
 }
 
-export function getModulusBitCount({ modulus }: RsaPublicKey): number {
+function getModulusBitCount({ modulus }: RsaPublicKey): number {
   const digits = modulus.toString(16);
   return (digits.length - 1) * 4 + parseInt(digits[0], 16).toString(2).length;
 }
@@ -39,7 +39,7 @@ export function recoverRepresentative(
 }
 
 /** EMSA-PKCS1-v1_5 (RFC 8017 §9.2). Returns `undefined` if `digestInfo` does not fit. */
-export function padPkcs1(digestInfo: Uint8Array, byteCount: number): Uint8Array | undefined {
+function padPkcs1(digestInfo: Uint8Array, byteCount: number): Uint8Array | undefined {
   const paddingByteCount = byteCount - digestInfo.length - 3;
   if (paddingByteCount < MIN_PKCS1_PADDING_BYTE_COUNT) return undefined;
   const padding = new Uint8Array(paddingByteCount).fill(0xff);

@@ -10,8 +10,8 @@ import {
 import { keyOids } from './publicKey';
 import { UnsupportedAlgorithmError } from './unsupportedAlgorithmError';
 
-export const MGF1_OID = '1.2.840.113549.1.1.8';
-export const pssTags = { hash: 0xa0, maskGeneration: 0xa1, saltLength: 0xa2 } as const;
+const MGF1_OID = '1.2.840.113549.1.1.8';
+const pssTags = { hash: 0xa0, maskGeneration: 0xa1, saltLength: 0xa2 } as const;
 const DEFAULT_PSS_SALT_LENGTH = 20;
 
 export type SignatureScheme =

@@ -1,6 +1,7 @@
 import type { ChipRead } from '../../emrtd/chipRead';
 import { getSignerCertificate } from '../../emrtd/cms/signedData';
 import { verifySignedData } from '../../emrtd/cms/verifySignedData';
+import { dataGroupNumbers } from '../../emrtd/iso7816/chipFiles';
 import { parseDg1 } from '../../emrtd/lds/dg1';
 import type { MrzFields } from '../../emrtd/lds/mrzFields';
 import { parseSodEnvelope, readSecurityObject, type SecurityObject } from '../../emrtd/lds/sod';
@@ -43,7 +44,7 @@ export async function authenticateFiles(
   trustStore: TrustStore,
 ): Promise<AuthenticatedFiles> {
   const securityObject = readSignedObject(sod);
-  const mrz = readMrz(securityObject, dataGroups.get(1));
+  const mrz = readMrz(securityObject, dataGroups.get(dataGroupNumbers.mrz));
   const issuingCountry = convertToAlpha3(
     mrz?.issuingState ?? expectedIssuingState ?? findSignerState(securityObject) ?? '',
   );
@@ -80,7 +81,7 @@ function readMrz(
   dg1: Uint8Array | undefined,
 ): MrzFields | undefined {
   if (!dg1) return undefined;
-  return matchesListedHash(securityObject, 1, dg1)
+  return matchesListedHash(securityObject, dataGroupNumbers.mrz, dg1)
     ? parseDg1(dg1)
     : parseIfWellFormed(() => parseDg1(dg1));
 }

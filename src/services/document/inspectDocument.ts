@@ -1,4 +1,5 @@
 import type { ChipRead } from '../../emrtd/chipRead';
+import { dataGroupNumbers } from '../../emrtd/iso7816/chipFiles';
 import { parseDg11, type AdditionalDetails } from '../../emrtd/lds/dg11';
 import type { MrzFields } from '../../emrtd/lds/mrzFields';
 import { parseMrz } from '../../emrtd/lds/parseMrz';
@@ -18,7 +19,9 @@ export async function inspectDocument(
   chipRead: ChipRead,
   trustStore: TrustStore,
 ): Promise<InspectedDocument> {
-  if (!chipRead.dataGroups.has(1)) throw new MalformedDataError('The chip read has no DG1');
+  if (!chipRead.dataGroups.has(dataGroupNumbers.mrz)) {
+    throw new MalformedDataError('The chip read has no DG1');
+  }
 
   const files = await authenticateFiles(chipRead, trustStore);
   const mrz = files.mrz ?? parseMrz(BLANK_TD3_MRZ);
@@ -42,8 +45,8 @@ export async function inspectDocument(
 }
 
 function readAdditionalDetails(chipRead: ChipRead, files: AuthenticatedFiles): AdditionalDetails {
-  const dg11 = chipRead.dataGroups.get(11);
-  if (!dg11 || files.alteredDataGroups.includes(11)) return {};
+  const dg11 = chipRead.dataGroups.get(dataGroupNumbers.personalDetails);
+  if (!dg11 || files.alteredDataGroups.includes(dataGroupNumbers.personalDetails)) return {};
   return parseIfWellFormed(() => parseDg11(dg11)) ?? {};
 }
 

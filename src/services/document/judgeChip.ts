@@ -4,6 +4,7 @@ import { verifyActiveAuthentication } from '../../emrtd/active-auth/verifyActive
 import type { ChipRead } from '../../emrtd/chipRead';
 import { getSignerCertificate } from '../../emrtd/cms/signedData';
 import { verifySignedData } from '../../emrtd/cms/verifySignedData';
+import { dataGroupNumbers } from '../../emrtd/iso7816/chipFiles';
 import { parseCardSecurity } from '../../emrtd/lds/cardSecurity';
 import {
   listChipAuthenticationKeys,
@@ -15,16 +16,18 @@ import { isTrustedDocumentSigner } from '../../emrtd/passive-auth/trustAnchor';
 import type { AuthenticatedFiles } from './authenticateFiles';
 import type { ChipAuthenticity } from './inspectedDocument';
 
+const keyFileNumbers = [dataGroupNumbers.securityInfos, dataGroupNumbers.activeAuthKey];
+
 /** A proof counts only if the key behind it is signed, so an altered key file fails the check. */
 export async function judgeCloneCheck(
   chipRead: ChipRead,
   files: AuthenticatedFiles,
 ): Promise<ChipAuthenticity> {
   const { cloneCheck, dataGroups } = chipRead;
-  if (files.alteredDataGroups.some((number) => number === 14 || number === 15)) return 'failed';
+  if (keyFileNumbers.some((number) => files.alteredDataGroups.includes(number))) return 'failed';
 
-  const dg14 = dataGroups.get(14);
-  const dg15 = dataGroups.get(15);
+  const dg14 = dataGroups.get(dataGroupNumbers.securityInfos);
+  const dg15 = dataGroups.get(dataGroupNumbers.activeAuthKey);
   switch (cloneCheck.method) {
     case 'none':
       return listsCloneCheck(files, dg14) ? 'incomplete' : 'not_supported';
@@ -48,7 +51,7 @@ export async function judgeCloneCheck(
 /** Whether the unsigned EF.CardAccess agrees with DG14 and EF.CardSecurity, where those were read. */
 export function matchesSignedSecurityInfos(chipRead: ChipRead): boolean {
   const { cardAccess, dataGroups } = chipRead;
-  const dg14 = dataGroups.get(14);
+  const dg14 = dataGroups.get(dataGroupNumbers.securityInfos);
   const cardSecurity = getCardSecurity(chipRead);
   const signedInfos: SecurityInfo[] = [
     ...(dg14 ? parseDg14(dg14) : []),
@@ -66,8 +69,8 @@ function listsCloneCheck(files: AuthenticatedFiles, dg14: Uint8Array | undefined
   const { dataGroupHashes } = files.securityObject;
   const mayHaveKeyInDg14 = dg14
     ? listChipAuthenticationKeys(parseDg14(dg14)).length > 0
-    : dataGroupHashes.has(14);
-  return mayHaveKeyInDg14 || dataGroupHashes.has(15);
+    : dataGroupHashes.has(dataGroupNumbers.securityInfos);
+  return mayHaveKeyInDg14 || dataGroupHashes.has(dataGroupNumbers.activeAuthKey);
 }
 
 /** Anyone can sign an EF.CardSecurity, so its signer must be the document's or a trusted one. */
