@@ -3,9 +3,9 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { SkiaApi } from '../../ports/skia';
 import { clampValue, type Quad } from '../imaging/geometry';
 import { getImageSize, samplePixels, type RgbaPixels } from '../imaging/raster';
+import { createResizingMatrix, scaleToLongSide } from '../imaging/resize';
 import { findDocumentQuad, THUMBNAIL_LONG_SIDE } from './findDocumentQuad';
 import { mapQuad } from './polygon';
-import { createResizingMatrix, scaleToLongSide } from './resize';
 
 /** After this long, the search pauses for touches and rendering. */
 const TIME_SLICE_MS = 8;

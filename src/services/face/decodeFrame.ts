@@ -1,8 +1,8 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { SkiaApi } from '../../ports/skia';
-import { createResizingMatrix, scaleToLongSide } from '../edges/resize';
 import { decodeImage, drawTransformedImage, getImageSize, renderImage } from '../imaging/raster';
+import { createResizingMatrix, scaleToLongSide } from '../imaging/resize';
 
 /** A face that passes framing then still has more pixels than the embedding model reads. */
 const MAX_LONG_SIDE = 640;

@@ -2,7 +2,6 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import type { SkiaApi } from '../../ports/skia';
 import { getCornerSines, getSideLengths, mapQuad, shiftQuad } from '../edges/polygon';
-import { scaleToLongSide } from '../edges/resize';
 import {
   clampValue,
   createRectifyingMatrix,
@@ -14,6 +13,7 @@ import {
   type Size,
 } from '../imaging/geometry';
 import { drawTransformedImage, getImageSize, renderImage } from '../imaging/raster';
+import { scaleToLongSide } from '../imaging/resize';
 
 /** About 475 dpi for an ID card. */
 export const PAGE_LONG_SIDE = 1600;

@@ -1,7 +1,6 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
 import type { SkiaApi } from '../../ports/skia';
-import { createResizingMatrix, scaleToLongSide } from '../edges/resize';
 import type { Size } from '../imaging/geometry';
 import {
   drawTransformedImage,
@@ -9,6 +8,7 @@ import {
   getImageSize,
   renderImage,
 } from '../imaging/raster';
+import { createResizingMatrix, scaleToLongSide } from '../imaging/resize';
 import { drawGreyscaleImage } from './greyscale';
 
 const DISPLAY_LONG_SIDE = 1600;

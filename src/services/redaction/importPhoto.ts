@@ -2,7 +2,6 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { imageDimensionsFromData } from 'image-dimensions';
 
 import type { SkiaApi } from '../../ports/skia';
-import { createResizingMatrix } from '../edges/resize';
 import {
   decodeImage,
   drawTransformedImage,
@@ -10,6 +9,7 @@ import {
   ImageDecodeError,
   renderImage,
 } from '../imaging/raster';
+import { createResizingMatrix } from '../imaging/resize';
 import { checkPhotoByteCount, checkPhotoSize, getImportedSize, PhotoError } from './photoLimits';
 import { isTruncatedImage } from './truncation';
 

@@ -1,6 +1,6 @@
 import { coverLimits } from '../../config/limits';
 import type { Size } from '../imaging/geometry';
-import { scaleToLongSide } from '../edges/resize';
+import { scaleToLongSide } from '../imaging/resize';
 
 export type PhotoProblem = 'empty' | 'unreadable' | 'tooManyBytes' | 'tooManyPixels';
 

@@ -1,6 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { createScaleMatrix, type Matrix3, type Size } from '../imaging/geometry';
+import { createScaleMatrix, type Matrix3, type Size } from './geometry';
 
 /** `size` with the same aspect ratio and a long side of `longSide`, in whole pixels. */
 export function scaleToLongSide({ width, height }: Size, longSide: number): Size {
