@@ -19,13 +19,16 @@ const singleThreadModels: ModelName[] = [
 export function createInferenceRuntime(
   onnxRuntime: OnnxRuntime,
   getModelUri: (model: ModelName) => Promise<string>,
+  defaultOptions: Ort.InferenceSession.SessionOptions = {},
 ): InferenceRuntime {
   const sessions = new Map<ModelName, Promise<Ort.InferenceSession>>();
 
   function getSession(model: ModelName): Promise<Ort.InferenceSession> {
     let session = sessions.get(model);
     if (!session) {
-      const options = singleThreadModels.includes(model) ? { intraOpNumThreads: 1 } : {};
+      const options = singleThreadModels.includes(model)
+        ? { intraOpNumThreads: 1 }
+        : defaultOptions;
       session = getModelUri(model).then((uri) => onnxRuntime.InferenceSession.create(uri, options));
       sessions.set(model, session);
       session.catch(() => sessions.delete(model));
