@@ -41,10 +41,10 @@ export async function isTrustedDocumentSigner(
   if (hasOtherRole) return false;
 
   for (const anchor of sortByKeyIdMatch(anchors, findAuthorityKeyId(certificate))) {
+    // One check can take hundreds of milliseconds, and an unknown issuer needs one for each key.
+    await yieldToEventLoop();
     const key = readPublicKey(readTlv(anchor.subjectPublicKeyInfo));
     if (isCertificateSignedBy(certificate, key)) return true;
-    // An unknown issuer is tried against every key of its country, which would freeze the screen.
-    await yieldToEventLoop();
   }
   return false;
 }

@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../../crypto/yieldToEventLoop';
 import type { ChipRead } from '../../emrtd/chipRead';
 import { dataGroupNumbers } from '../../emrtd/iso7816/chipFiles';
 import { parseDg11, type AdditionalDetails } from '../../emrtd/lds/dg11';
@@ -25,6 +26,8 @@ export async function inspectDocument(
 
   const files = await authenticateFiles(chipRead, trustStore);
   const mrz = files.mrz ?? parseMrz(BLANK_TD3_MRZ);
+  // The clone check may verify another signature.
+  await yieldToEventLoop();
   const chipAuthenticity = await judgeCloneCheck(chipRead, files);
   const areHashesValid =
     files.alteredDataGroups.length === 0 && matchesSignedSecurityInfos(chipRead);
