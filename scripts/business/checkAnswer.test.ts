@@ -133,6 +133,12 @@ test('an answer that leaves out a requested claim is not proved', async () => {
   expect(formatReport(report)).toContain('age_over 18: declined by the holder');
 });
 
+test('a name that was stored with decomposed accents is the same claim', async () => {
+  const options = await createAnswer([{ ...name, param: 'Ana Ruíz' }]);
+  const claims = [{ ...name, param: 'Ana Ruíz'.normalize('NFD'), result: true }];
+  expect(await findRejection(options, { claims })).toBeUndefined();
+});
+
 test('a refusal is not proved', async () => {
   const options = await createAnswer();
   const report = await checkAnswer({

@@ -136,7 +136,7 @@ export const verify = {
         'No data group is sent. The business has to take this app’s word for the answers.',
       with_proof: 'Answers with proof',
       withProofHint: 'The business can check them, and sees all of data group 1:',
-      chipSignature: 'Data group 15 (chip’s public key) and its signature',
+      chipSignature: 'Data group 15 (public key) and chip signature',
       would_reveal_declined: 'Proof is not offered: it would reveal what you chose not to answer.',
     },
     dg1: {
@@ -174,8 +174,8 @@ export const verify = {
     },
     photoNote: 'Your photo is never sent.',
     seeEverything: 'See everything sent',
-    chooseFirst: 'Choose an option above to send.',
-    confirmFirst: 'Confirm the warning above to send.',
+    chooseFirst: 'To send, choose what goes with your answers.',
+    confirmFirst: 'To send, tick the box in the warning.',
     send: 'Send',
     leave: {
       title: 'Go back to the request?',

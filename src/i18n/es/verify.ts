@@ -2,7 +2,7 @@ import type { verify as english } from '../en/verify';
 
 export const verify: typeof english = {
   entry: {
-    title: 'Verificar para una empresa',
+    title: 'Verificarme',
     heading: 'Abre su solicitud',
     body: 'La empresa te envía un enlace o te muestra un código QR. Antes de nada verás qué pide.',
     scan: 'Escanear código QR',
@@ -140,7 +140,7 @@ export const verify: typeof english = {
         'No se envía ningún grupo de datos. La empresa tiene que fiarse de esta app.',
       with_proof: 'Respuestas con prueba',
       withProofHint: 'La empresa puede comprobarlas y ve todo el grupo de datos 1:',
-      chipSignature: 'Grupo de datos 15 (clave pública del chip) y su firma',
+      chipSignature: 'Grupo de datos 15 (clave pública) y firma del chip',
       would_reveal_declined: 'No se ofrece la prueba: revelaría lo que has decidido no responder.',
     },
     dg1: {
@@ -178,8 +178,8 @@ export const verify: typeof english = {
     },
     photoNote: 'Tu foto nunca se envía.',
     seeEverything: 'Ver todo lo que se envía',
-    chooseFirst: 'Elige una opción arriba para enviar.',
-    confirmFirst: 'Confirma el aviso de arriba para enviar.',
+    chooseFirst: 'Para enviar, elige si adjuntas la prueba.',
+    confirmFirst: 'Para enviar, marca la casilla del aviso.',
     send: 'Enviar',
     leave: {
       title: '¿Volver a la solicitud?',

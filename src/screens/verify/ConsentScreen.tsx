@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../../components/common/ConfirmDialog';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { AnswerSummary } from '../../components/verify/AnswerSummary';
 import { ConsentFooter } from '../../components/verify/ConsentFooter';
 import { EvidenceChoice } from '../../components/verify/EvidenceChoice';
+import { LeaveStepDialog } from '../../components/verify/LeaveStepDialog';
 import { PayloadLink } from '../../components/verify/PayloadLink';
 import { WarningConfirmation } from '../../components/verify/WarningConfirmation';
 import { useCaptureBlock } from '../../hooks/useCaptureBlock';
@@ -44,15 +44,7 @@ export function ConsentScreen(): ReactElement | null {
       ))}
       <EvidenceChoice draft={flow.draft} evidence={flow.evidence} onChange={chooseEvidence} />
       <PayloadLink onPress={() => navigation.navigate('AnswerDetails')} />
-      <ConfirmDialog
-        {...leaveConfirmation}
-        icon="undo-variant"
-        tone="warning"
-        title={t('verify.consent.leave.title')}
-        message={t('verify.consent.leave.message')}
-        confirmLabel={t('verify.consent.leave.confirm')}
-        dismissLabel={t('verify.consent.leave.dismiss')}
-      />
+      <LeaveStepDialog {...leaveConfirmation} />
     </ScreenLayout>
   );
 }

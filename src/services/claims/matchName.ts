@@ -1,5 +1,6 @@
-import { splitName } from '../../emrtd/lds/parseMrz';
+import { isNameFieldFull } from '../../emrtd/lds/isNameFieldFull';
 import type { MrzFields } from '../../emrtd/lds/mrzFields';
+import { splitName } from '../../emrtd/lds/parseMrz';
 import { listSpellings } from './transliteration';
 
 /** One position of a name, as the spellings that it may have on the chip. */
@@ -69,11 +70,6 @@ function spellFullName(fullName: string): string[] {
   return [0, -1].map((index) =>
     joinParts(parts.map((units) => units.map((spellings) => spellings.at(index)).join(''))),
   );
-}
-
-/** Doc 9303-4: a letter in the last position means that the name may have been truncated. */
-export function isNameFieldFull({ nameField }: MrzFields): boolean {
-  return /[A-Z]$/.test(nameField);
 }
 
 /** `fullName` is DG11's, and is used only when the name field of `mrz` is full. */

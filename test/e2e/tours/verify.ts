@@ -24,7 +24,7 @@ function toggleClaim(app: AppDriver, claim) {
 
 export const tours: Record<string, Tour> = {
   async 'ways in'(app, capture) {
-    await app.pressButton(app.t('verify.entry.title'));
+    await app.pressButton(app.t('home.verify.title'));
     await waitForHeading(app, 'verify.entry.heading');
     await capture('entry');
     await app.pressButton(app.t('verify.entry.paste'));
