@@ -136,9 +136,10 @@ function isCompositePlausible(
   const indices = [...layout.optionalData.flatMap(listIndices), compositeIndex - 1, compositeIndex];
   return indices.some((index) => {
     const [best, second] = distributions[index];
+    if (!second || computeCheckDigit(best.text) === computeCheckDigit(second.text)) return false;
     if (best.probability < MIN_LEGIBLE_PROBABILITY) return true;
     return (
-      second?.probability >= MIN_CORRECTION_RATIO &&
+      second.probability >= MIN_CORRECTION_RATIO &&
       hasValidCheckDigits(mrz.slice(0, index) + second.text + mrz.slice(index + 1))
     );
   });
