@@ -1,4 +1,5 @@
 import type { Size } from '../../src/services/imaging/geometry';
+import { loadPdfLib } from '../../src/services/redaction/loadPdfLib';
 
 const XMP_PACKET = '<x:xmpmeta xmlns:x="adobe:ns:meta/">Stand-in printer</x:xmpmeta>';
 
@@ -7,7 +8,7 @@ const XMP_PACKET = '<x:xmpmeta xmlns:x="adobe:ns:meta/">Stand-in printer</x:xmpm
  * spill on to an empty second page.
  */
 export async function printImageHtml(html: string, pageSize: Size): Promise<Uint8Array> {
-  const { PDFDocument, PDFName } = await import('pdf-lib');
+  const { PDFDocument, PDFName } = await loadPdfLib();
   const dataUri = /<img src="([^"]+)"/.exec(html)?.[1];
   const widthPercent = /width:([\d.]+)%/.exec(html)?.[1];
   if (!dataUri || !widthPercent) throw new Error('html has no image with a percentage width');

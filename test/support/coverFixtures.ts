@@ -12,6 +12,9 @@ export const PHOTO_SIZE = { width: 1600, height: 1000 };
 /** A crop whose page pixels are the photo's. */
 export const WHOLE_CROP = createCrop(getBoxCorners({ x: 0, y: 0, ...PHOTO_SIZE }), PHOTO_SIZE);
 
+/** The drawn ID card's support number, in page pixels. */
+export const DOCUMENT_NUMBER_BOX = { x: 632, y: 718, width: 260, height: 36 };
+
 export function createSuggestion(label, overrides = {}) {
   return { label, repeatedLabels: [], box: { x: 0, y: 0, width: 200, height: 40 }, ...overrides };
 }

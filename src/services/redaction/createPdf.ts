@@ -1,6 +1,7 @@
 import type { PdfPrinter } from '../../ports/pdfPrinter';
 import type { Size } from '../imaging/geometry';
 import type { FlattenedCopy } from './flattenCopy';
+import { loadPdfLib } from './loadPdfLib';
 
 /** In points. */
 const A4_SIZE: Size = { width: 595, height: 842 };
@@ -22,7 +23,7 @@ function createPageHtml({ size, dataUri }: FlattenedCopy): string {
 
 /** A new document has none of the printer's Info dictionary, XMP packet or file identifier. */
 async function keepFirstPageOnly(printedBytes: Uint8Array): Promise<Uint8Array> {
-  const { PDFDocument, PDFName } = await import('pdf-lib');
+  const { PDFDocument, PDFName } = await loadPdfLib();
   const printed = await PDFDocument.load(printedBytes, { updateMetadata: false });
   printed.getPage(0).node.delete(PDFName.of('Metadata'));
   const cleaned = await PDFDocument.create({ updateMetadata: false });

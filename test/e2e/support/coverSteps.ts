@@ -56,3 +56,17 @@ export async function drawBox(app: AppDriver, start: number[], end: number[]) {
   await startDrag(app, app.getControl('img', app.t('cover.editor.page')), start, end);
   await app.page.mouse.up();
 }
+
+/** The highest channel value inside `box`, as the browser decodes `jpeg`. */
+export function getBrightestLevel(app: AppDriver, jpeg: Buffer, box) {
+  return app.page.evaluate(
+    async ([base64, { x, y, width, height }]) => {
+      const blob = await (await fetch(`data:image/jpeg;base64,${base64}`)).blob();
+      const context = new OffscreenCanvas(width, height).getContext('2d');
+      context.drawImage(await createImageBitmap(blob), -x, -y);
+      const { data } = context.getImageData(0, 0, width, height);
+      return data.reduce((max, value, index) => (index % 4 === 3 ? max : Math.max(max, value)), 0);
+    },
+    [jpeg.toString('base64'), box],
+  );
+}

@@ -1,0 +1,94 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  dragOnPage,
+  openEditor,
+  pinchPage,
+  tapPage,
+  toggleField,
+} from '../../../test/support/coverSteps';
+import { pressButton, renderApp } from '../../../test/support/renderApp';
+import { placeRegions } from '../../services/redaction/region';
+
+let app;
+
+function listDrawnBoxes() {
+  const { history, sides } = app.stores.cover.getState();
+  return placeRegions(history.present.regions, 'front', sides.front.crop)
+    .filter((region) => region.label === 'drawn')
+    .map(({ box }) => [box.x, box.y, box.width, box.height].map(Math.round));
+}
+
+beforeEach(async () => {
+  app = await renderApp();
+  await openEditor(app);
+});
+
+test('a box is drawn, moved, resized and deleted, and each step can be undone', async () => {
+  await dragOnPage({ x: 1000, y: 300 }, { x: 1400, y: 400 });
+  await dragOnPage({ x: 1200, y: 350 }, { x: 1240, y: 370 });
+  await dragOnPage({ x: 1440, y: 420 }, { x: 1480, y: 460 });
+  expect(listDrawnBoxes()).toEqual([[1040, 320, 440, 140]]);
+
+  await pressButton('Delete box');
+  expect(listDrawnBoxes()).toEqual([]);
+
+  for (const name of ['Undo', 'Undo', 'Undo', 'Redo']) await pressButton(name);
+  expect(listDrawnBoxes()).toEqual([[1040, 320, 400, 100]]);
+});
+
+test('a box drawn while zoomed lands on the pixels under the finger', async () => {
+  await pinchPage({ x: 1000, y: 300 }, 4);
+
+  await dragOnPage({ x: 1000, y: 300 }, { x: 1400, y: 500 });
+
+  expect(listDrawnBoxes()).toEqual([[1000, 300, 100, 50]]);
+});
+
+test('a screen reader can add a box and move it', async () => {
+  await pressButton('Add a box');
+  const [[x]] = listDrawnBoxes();
+
+  fireEvent(screen.getByTestId('selected-box'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'right' },
+  });
+
+  expect(listDrawnBoxes()[0][0]).toBe(x + 40);
+});
+
+test('a tap and the switch set the same field', async () => {
+  await tapPage({ x: 300, y: 600 });
+  expect(screen.getByRole('switch', { name: 'Hide: Photo' })).toBeChecked();
+
+  await toggleField('Photo');
+  expect(screen.getByRole('switch', { name: 'Hide: Photo' })).not.toBeChecked();
+});
+
+test('a watermark without a recipient, or an empty one, does not reach the preview', async () => {
+  const field = screen.getByLabelText('Watermark');
+  expect(field).toHaveDisplayValue(/^Copy for: ____ – \d+ \w+ \d{4}$/);
+  fireEvent.changeText(field, ' ');
+
+  await pressButton('Preview');
+  await pressButton('Continue');
+
+  expect(screen.getByText('Type who will receive the copy')).toBeOnTheScreen();
+});
+
+test('a character that the watermark cannot print is named and blocks the preview', async () => {
+  fireEvent.changeText(screen.getByLabelText('Watermark'), 'Hotel 東');
+
+  await pressButton('Preview');
+
+  expect(screen.getByText('The watermark cannot print: 東')).toBeOnTheScreen();
+});
+
+test('leaving asks first, and drops the photos only when confirmed', async () => {
+  await pressButton('Back');
+  await pressButton('Keep editing');
+  expect(app.stores.cover.getState().sides.front).toBeDefined();
+
+  await pressButton('Back');
+  await pressButton('Discard');
+  expect(app.stores.cover.getState().sides).toEqual({});
+});
