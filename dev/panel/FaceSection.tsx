@@ -5,7 +5,7 @@ import { PanelChoice, type SectionProps } from './controls';
 
 export function FaceSection({ standIns }: SectionProps): ReactElement {
   const { scenario } = standIns.face;
-  const { subject, enrollment, pausedStage } = useStore(scenario);
+  const { subject, modelState, pausedStage } = useStore(scenario);
 
   return (
     <>
@@ -40,13 +40,13 @@ export function FaceSection({ standIns }: SectionProps): ReactElement {
       <PanelChoice
         label="Face models"
         options={{
-          Work: 'succeeds',
+          Work: 'ready',
           'Keep loading': 'pending',
           'Find no face in the portrait': 'no_face',
           Fail: 'model_failure',
         }}
-        value={enrollment}
-        onChange={(value) => scenario.setState({ enrollment: value })}
+        value={modelState}
+        onChange={(value) => scenario.setState({ modelState: value })}
       />
     </>
   );

@@ -17,8 +17,8 @@ export type SelfieSubject = 'holder' | 'other_person' | 'still_photo' | FramingP
 
 export interface FaceScenario {
   subject: SelfieSubject;
-  /** What `enrollPortrait` does: `pending` waits until another value is chosen. */
-  enrollment: 'succeeds' | 'pending' | 'no_face' | 'model_failure';
+  /** `pending` delays `enrollPortrait` until another value is chosen; `no_face` is about the portrait. */
+  modelState: 'ready' | 'pending' | 'no_face' | 'model_failure';
   /** The stage at which the subject and the attempt's clock stop, so that it can be inspected. */
   pausedStage: 'none' | 'hold_still' | 'close_eyes' | 'open_eyes';
 }
@@ -54,7 +54,7 @@ function observeSubject(subject: SelfieSubject, isBlinkPrompted: boolean): Frame
 export function createFaceStandIns({ randomBytes, hasLatency }: StandInContext): FaceStandIns {
   const scenario = createStore<FaceScenario>(() => ({
     subject: 'holder',
-    enrollment: 'succeeds',
+    modelState: 'ready',
     pausedStage: 'none',
   }));
 
@@ -69,6 +69,11 @@ export function createFaceStandIns({ randomBytes, hasLatency }: StandInContext):
     });
   }
 
+  function assertModelsRun(): void {
+    if (scenario.getState().modelState === 'model_failure')
+      throw new Error('Scripted model failure');
+  }
+
   function startAttempt(): SelfieAttempt {
     let elapsedMs = 0;
 
@@ -78,6 +83,7 @@ export function createFaceStandIns({ randomBytes, hasLatency }: StandInContext):
     ): Promise<FrameObservation> {
       if (hasLatency) await new Promise((resolve) => setTimeout(resolve, FRAME_INTERVAL_MS / 2));
       await waitWhile(({ pausedStage }) => pausedStage === stage);
+      assertModelsRun();
       elapsedMs += FRAME_INTERVAL_MS;
       return observeSubject(scenario.getState().subject, stage === 'close_eyes');
     }
@@ -88,10 +94,9 @@ export function createFaceStandIns({ randomBytes, hasLatency }: StandInContext):
 
   const faceMatcher: FaceMatcher = {
     async enrollPortrait() {
-      await waitWhile(({ enrollment }) => enrollment === 'pending');
-      const { enrollment } = scenario.getState();
-      if (enrollment === 'model_failure') throw new Error('Scripted failure to load a model');
-      return enrollment === 'no_face' ? undefined : { startAttempt };
+      await waitWhile(({ modelState }) => modelState === 'pending');
+      assertModelsRun();
+      return scenario.getState().modelState === 'no_face' ? undefined : { startAttempt };
     },
   };
 

@@ -120,7 +120,7 @@ it('goes on without the holder claim when the portrait cannot be decoded', async
 });
 
 it('offers to decline when the holder claim is the only one and the portrait has no face', async () => {
-  const app = await openSelfie({ face: { enrollment: 'no_face' } }, [holder]);
+  const app = await openSelfie({ face: { modelState: 'no_face' } }, [holder]);
 
   await pressButton('Decline the request');
 
@@ -128,14 +128,23 @@ it('offers to decline when the holder claim is the only one and the portrait has
 });
 
 it('loads the models again after a failure, without using an attempt', async () => {
-  const app = await openSelfie({ face: { enrollment: 'model_failure' } });
+  const app = await openSelfie({ face: { modelState: 'model_failure' } });
   await findHeading('The face check could not run');
-  await setScenario(app.face, { enrollment: 'succeeds', subject: 'no_face' });
+  await setScenario(app.face, { modelState: 'ready', subject: 'no_face' });
 
   await pressButton('Try again');
 
   expect(await findHeading('Put your face in the oval')).toBeOnTheScreen();
   expect(screen.getByText('Attempt 1 of 3')).toBeOnTheScreen();
+});
+
+it('does not blame the camera when a model fails during an attempt', async () => {
+  const app = await openSelfie({ face: { pausedStage: 'hold_still' } });
+  await findHeading('Hold still');
+
+  await setScenario(app.face, { modelState: 'model_failure', pausedStage: 'none' });
+
+  expect(await findHeading('The face check could not run')).toBeOnTheScreen();
 });
 
 it('links to Settings when camera access is blocked', async () => {

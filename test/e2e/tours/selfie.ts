@@ -30,10 +30,10 @@ function createStateCapture(app: AppDriver, capture) {
 export const tours: Record<string, Tour> = {
   async guidance(app, capture) {
     const captureState = createStateCapture(app, capture);
-    await openSelfie(app, { enrollment: 'pending' });
+    await openSelfie(app, { modelState: 'pending' });
     await captureState('prompts', 'preparing');
     for (const subject of framingProblems) {
-      await app.setScenario('face', { enrollment: 'succeeds', subject });
+      await app.setScenario('face', { modelState: 'ready', subject });
       await captureState('prompts', subject);
     }
     await app.pressButton(app.t('common.back'));
@@ -73,9 +73,9 @@ export const tours: Record<string, Tour> = {
 
   async 'model and portrait failures'(app, capture) {
     const captureState = createStateCapture(app, capture);
-    await openSelfie(app, { enrollment: 'model_failure' });
+    await openSelfie(app, { modelState: 'model_failure' });
     await captureState('failures', 'model_failure');
-    await app.setScenario('face', { enrollment: 'no_face' });
+    await app.setScenario('face', { modelState: 'no_face' });
     await app.pressButton(app.t('common.tryAgain'));
     await captureState('failures', 'unusable_portrait');
   },
