@@ -17,7 +17,7 @@ export const findingTones = {
   clone_failed: 'danger',
 } as const satisfies Record<string, Tone>;
 
-export type Finding = keyof typeof findingTones;
+type Finding = keyof typeof findingTones;
 
 function getSignatureFinding({ checks }: InspectedDocument): Finding {
   if (!checks.isSignatureValid) return 'signature_invalid';

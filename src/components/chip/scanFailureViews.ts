@@ -1,7 +1,7 @@
 import type { ScanFailure } from '../../store/chip/chipFlow';
 import type { IconName } from '../common/Icon';
 
-export type ScanRemedy = 'retry' | 'open_nfc_settings' | 'change_document';
+type ScanRemedy = 'retry' | 'open_nfc_settings' | 'change_document';
 
 interface ScanFailureView {
   icon: IconName;

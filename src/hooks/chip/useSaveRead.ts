@@ -5,7 +5,7 @@ import { useResetStack } from '../../navigation/useResetStack';
 import { useLifecycleState } from '../useLifecycleState';
 import { useChipStore } from '../useStores';
 
-export interface SaveRead {
+interface SaveRead {
   hasFailed: boolean;
   saveAndOpen: () => Promise<void>;
   dismissFailure: () => void;

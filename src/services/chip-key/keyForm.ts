@@ -32,9 +32,9 @@ export interface KeyForm {
 
 export type KeyField = 'can' | 'documentNumber' | 'birthDate' | 'expiryDate';
 export type KeyProblem = DocumentNumberProblem | DateProblem | 'can_length' | 'expiry_before_birth';
-export type KeyProblems = Partial<Record<KeyField, KeyProblem>>;
+type KeyProblems = Partial<Record<KeyField, KeyProblem>>;
 
-export type KeyFormResult =
+type KeyFormResult =
   { status: 'valid'; key: ChipKey } | { status: 'invalid'; problems: KeyProblems };
 
 export const emptyKeyForm: KeyForm = {

@@ -13,7 +13,7 @@ export interface TypedDate {
   day?: number;
 }
 
-export type DateReading =
+type DateReading =
   /** `alternative` is a second valid reading of the same text, to be offered to the holder. */
   | { status: 'valid'; date: TypedDate; alternative?: TypedDate }
   | { status: 'invalid'; problem: DateProblem };

@@ -5,7 +5,7 @@ import type { InspectedDocument } from '../../services/document/inspectedDocumen
 export type ScanStage = ChipReadStage | 'checking';
 
 /** A failure that only another key can remedy. */
-export type KeyRejection = 'wrong_can' | 'wrong_details' | 'can_not_supported';
+type KeyRejection = 'wrong_can' | 'wrong_details' | 'can_not_supported';
 
 export type ScanFailure =
   | Exclude<ChipReadFailure, 'wrong_key' | 'can_not_supported'>
