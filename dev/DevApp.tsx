@@ -15,8 +15,9 @@ export interface DevSession {
 
 function SessionView({ standIns, stores, hasPanel }: DevSession): ReactElement {
   const { isTablet, platform, languageTags } = useStore(standIns.device.scenario);
+  const hasReader = useStore(standIns.chip.scenario, (chip) => chip.availability !== 'unsupported');
   // The app reads these once, as it would on a phone, so a change mounts it again.
-  const deviceKey = [isTablet, platform, ...languageTags].join();
+  const deviceKey = [isTablet, hasReader, platform, ...languageTags].join();
   const app = <App key={deviceKey} services={standIns.services} stores={stores} />;
   if (!hasPanel) return app;
   return (

@@ -28,14 +28,19 @@ export interface CameraStandIns {
 function selectScene(
   { scene, qrText }: CameraScenario,
   subject: CameraSubject,
+  isPassportInUse: boolean,
 ): Scene | Uint8Array {
   if (subject === 'face') return 'face';
   if (scene !== 'automatic') return scene;
   if (subject === 'qr') return qrText === undefined ? 'empty' : { qrText };
+  if (isPassportInUse) return 'passport';
   return subject === 'mrz' ? 'idCardBack' : 'idCardFront';
 }
 
-export function createCameraStandIns(context: StandInContext): CameraStandIns {
+export function createCameraStandIns(
+  context: StandInContext,
+  isPassportInUse: () => boolean,
+): CameraStandIns {
   const scenario = createStore<CameraScenario>(() => ({
     permission: 'granted',
     isAvailable: true,
@@ -45,7 +50,7 @@ export function createCameraStandIns(context: StandInContext): CameraStandIns {
   const renderedScenes = new Map<string, Promise<Uint8Array>>();
 
   async function getFrame(subject: CameraSubject): Promise<Uint8Array> {
-    const scene = selectScene(scenario.getState(), subject);
+    const scene = selectScene(scenario.getState(), subject, isPassportInUse());
     if (scene instanceof Uint8Array) return scene;
     const key = JSON.stringify(scene);
     const frame = renderedScenes.get(key) ?? renderScene(context, scene);

@@ -24,8 +24,11 @@ export interface StandIns {
 export function createStandIns(host: Host): StandIns {
   const device = createDeviceStandIns();
   const context = { ...host, clock: device.services.clock };
-  const camera = createCameraStandIns(context);
   const chip = createChipStandIns(context);
+  const camera = createCameraStandIns(
+    context,
+    () => chip.scenario.getState().document === 'passport',
+  );
   const cover = createCoverStandIns(context);
   const face = createFaceStandIns(context);
   const log = createLogStandIns(context);

@@ -5,7 +5,7 @@ export const home: typeof english = {
   heroBody: 'Sin cuenta. Nada sale de este teléfono hasta que lo apruebes.',
   actionsTitle: '¿Qué necesitas hacer?',
   verify: {
-    title: 'Verificarme ante un negocio',
+    title: 'Verificarme ante una empresa',
     body: 'Demuestra tu edad, tu nombre o que el documento es tuyo',
   },
   cover: {
