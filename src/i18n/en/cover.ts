@@ -155,8 +155,9 @@ export const cover = {
     failed: { title: 'The copy could not be made', body: 'Your work is kept. Try again.' },
     format: 'File format',
     formats: { jpeg: 'JPEG', pdf: 'PDF' },
+    check: 'Check it before you share',
     assurance:
-      'The black boxes are part of the picture and cannot be removed. The file has no location or camera data.',
+      'Suggestions can miss a detail. The black boxes are part of the picture and cannot be removed. The file has no location or camera data.',
     share: 'Share',
     unchecked: {
       title: 'Share without suggestions?',

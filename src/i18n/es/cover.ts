@@ -157,8 +157,9 @@ export const cover: typeof english = {
     failed: { title: 'No se pudo crear la copia', body: 'Tu trabajo se conserva. Reinténtalo.' },
     format: 'Formato del archivo',
     formats: { jpeg: 'JPEG', pdf: 'PDF' },
+    check: 'Revísala antes de compartirla',
     assurance:
-      'Los recuadros negros forman parte de la imagen y no se pueden quitar. El archivo no lleva ubicación ni datos de la cámara.',
+      'Las sugerencias pueden saltarse un dato. Los recuadros negros forman parte de la imagen y no se pueden quitar. El archivo no lleva ubicación ni datos de la cámara.',
     share: 'Compartir',
     unchecked: {
       title: '¿Compartir sin sugerencias?',

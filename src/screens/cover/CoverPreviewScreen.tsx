@@ -69,6 +69,7 @@ export function CoverPreviewScreen(): ReactElement {
           <Notice
             tone="primary"
             icon="shield-check-outline"
+            title={t('cover.preview.check')}
             message={t('cover.preview.assurance')}
           />
         ) : (

@@ -7,7 +7,7 @@ import {
   extractChannel,
   mergeChannelGradients,
 } from './gradients';
-import { accumulateVotes, findPeaks, selectLines } from './houghTransform';
+import { addVotes, createAccumulator, findPeaks, selectLines } from './houghTransform';
 import { getPositionOnLine, getVisibleRange, intersectLines, type Line } from './line';
 import { measureSupport, refineLine, type SupportedLine } from './lineSupport';
 import { getCornerSines, isInsideQuad, mapQuad, shiftQuad } from './polygon';
@@ -16,6 +16,7 @@ import { createCornerTable, findBestQuad, type QuadCandidate } from './quadSearc
 /** The long side, in pixels, for which the search's lengths are chosen. */
 export const THUMBNAIL_LONG_SIDE = 256;
 
+const VOTERS_PER_STEP = 4000;
 const MIN_COVERAGE = 0.6;
 const MIN_SCORE = 10;
 const SHARED_CORNER_DISTANCE = 7;
@@ -27,6 +28,7 @@ type Steps<Result> = Generator<void, Result, void>;
 export function* findDocumentQuad(thumbnail: RgbaPixels): Steps<Quad | undefined> {
   const edgeMap = yield* findEdges(thumbnail);
   const lines = yield* findLines(thumbnail, edgeMap);
+  yield;
   const corners = createCornerTable(lines, edgeMap);
   let best: QuadCandidate | undefined;
   for (let index = 0; index < lines.length; index++) {
@@ -51,8 +53,11 @@ function* findEdges(thumbnail: RgbaPixels): Steps<EdgeMap> {
 }
 
 function* findLines(thumbnail: RgbaPixels, edgeMap: EdgeMap): Steps<SupportedLine[]> {
-  yield;
-  const accumulator = accumulateVotes(edgeMap);
+  const accumulator = createAccumulator(edgeMap);
+  for (let start = 0; start < edgeMap.indices.length; start += VOTERS_PER_STEP) {
+    yield;
+    addVotes(accumulator, edgeMap, edgeMap.indices.slice(start, start + VOTERS_PER_STEP));
+  }
   yield;
   const peaks = findPeaks(accumulator);
   yield;

@@ -1,3 +1,4 @@
+import type { Size } from '../imaging/geometry';
 import { ANGLE_COUNT, getAngleDifference, type EdgeMap } from './edgeMap';
 import { createLine, getSignedDistance, type Line } from './line';
 
@@ -22,11 +23,19 @@ interface Peak {
   voteCount: number;
 }
 
-export function accumulateVotes(edgeMap: EdgeMap): Accumulator {
-  const { width, height, strengths, angles, indices } = edgeMap;
+export function createAccumulator({ width, height }: Size): Accumulator {
   const radius = Math.ceil(Math.hypot(width, height) / 2) + 1;
+  return { votes: new Float32Array(ANGLE_COUNT * 2 * radius), radius };
+}
+
+/** Adds the votes of the edge pixels at `indices`. */
+export function addVotes(
+  { votes, radius }: Accumulator,
+  edgeMap: EdgeMap,
+  indices: number[],
+): void {
+  const { width, height, strengths, angles } = edgeMap;
   const rowLength = 2 * radius;
-  const votes = new Float32Array(ANGLE_COUNT * rowLength);
   const normals = Array.from({ length: ANGLE_COUNT }, (_, angle) => createLine(angle, 0));
   const cosines = normals.map((line) => line.normalX);
   const sines = normals.map((line) => line.normalY);
@@ -40,7 +49,6 @@ export function accumulateVotes(edgeMap: EdgeMap): Accumulator {
       votes[angle * rowLength + ((x * cosines[angle] + y * sines[angle] + radius) | 0)] += strength;
     }
   }
-  return { votes, radius };
 }
 
 /** Local maxima, strongest first. Two cells are summed, as a line falls between them. */
