@@ -37,6 +37,8 @@ export interface ChipProfile {
   refusesShortIdentifiers?: boolean;
   /** The eMRTD application is already selected on connection, as on iOS. */
   startsInApplication?: boolean;
+  /** PACE is refused while the eMRTD application is selected. */
+  requiresMasterFileForPace?: boolean;
   /** An error status is sent unprotected and ends secure messaging. */
   endsSessionOnError?: boolean;
   /** Longer responses are split with status 61xx. */

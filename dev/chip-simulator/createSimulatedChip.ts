@@ -86,7 +86,7 @@ async function processCommand(
   const command = isProtected ? unprotectCommand(state.session, wireCommand) : wireCommand;
 
   const { intercept, endsSessionOnError } = state.profile;
-  const respond = (received: ReceivedCommand) =>
+  const respond = (received: ReceivedCommand): Promise<ResponseApdu> =>
     dispatchCommand(state, received).catch(convertToResponse);
   const response = await (intercept ? intercept(command, respond) : respond(command));
   if (

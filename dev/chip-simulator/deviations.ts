@@ -62,6 +62,7 @@ export const deviations = {
 
   ignoresEmptyMasterFileSelection: (): ChipProfile => ({
     startsInApplication: true,
+    requiresMasterFileForPace: true,
     ...interceptCommands(
       (command) => isMasterFileSelection(command) && command.data.length === 0,
       () => respondWithData(),

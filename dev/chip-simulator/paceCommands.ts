@@ -37,6 +37,9 @@ interface PaceRun {
 export function startPace(state: ChipState, template: Tlv[]): ResponseApdu {
   const { cardAccess } = state.contents;
   if (!cardAccess) throw new StatusError(statusWords.instructionNotSupported);
+  if (state.profile.requiresMasterFileForPace && state.directory !== 'master') {
+    throw new StatusError(statusWords.conditionsNotSatisfied);
+  }
 
   const protocol = requireTlv(template, securityTemplateTags.protocol).value;
   const parameterId = findTlv(template, securityTemplateTags.reference)?.value[0];
@@ -76,6 +79,8 @@ function createMappingStep(run: PaceRun, nonce: Uint8Array): AuthenticationStep 
   return async (dataObjects) => {
     if (suite.mapping === 'integrated') {
       const terminalNonce = requireTlv(dataObjects, paceTags.terminalMapping).value;
+      if (terminalNonce.length !== suite.cipher.keyLength)
+        throw new StatusError(statusWords.wrongData);
       const generator = await mapIntegrated(suite, nonce, terminalNonce);
       state.nextAuthenticationStep = createKeyAgreementStep(run, generator);
       return respondWithStep(encodeTlv(paceTags.chipMapping));

@@ -50,7 +50,7 @@ export function createAndroidNfc(): Nfc {
 
 async function pollWithTimeout(signal: AbortSignal): Promise<NfcTech | null> {
   const polling = new AbortController();
-  const stopPolling = () => polling.abort();
+  const stopPolling = (): void => polling.abort();
   const timer = setTimeout(stopPolling, POLLING_TIMEOUT_MS);
   if (signal.aborted) stopPolling();
   signal.addEventListener('abort', stopPolling);

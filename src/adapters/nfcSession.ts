@@ -30,7 +30,7 @@ export async function requestIsoDep(
     // Android registers the request in several steps and ignores a cancellation that comes first.
     while (isPolling) await NfcManager.cancelTechnologyRequest({ delayMsAndroid: 0 });
   }
-  const handleAbort = () => {
+  const handleAbort = (): void => {
     cancellation = cancelPolling();
   };
 

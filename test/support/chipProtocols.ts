@@ -1,5 +1,8 @@
+import { createSimulatedRead } from '../../dev/chip-simulator/createSimulatedRead';
 import { replaceDataGroup } from '../../dev/specimens/buildDocument';
+import { createTestTrustStore } from '../../dev/specimens/testAuthority';
 import { encodeTlv } from '../../src/emrtd/tlv/encodeTlv';
+import { inspectDocument } from '../../src/services/document/inspectDocument';
 
 const paceArcs = { 'DH-GM': 1, 'ECDH-GM': 2, 'DH-IM': 3, 'ECDH-IM': 4, 'ECDH-CAM': 6 };
 const cipherArcs = { '3DES': 1, 'AES-128': 2, 'AES-192': 3, 'AES-256': 4 };
@@ -30,4 +33,18 @@ export function expectSameFiles(chipRead, document) {
 export function withPortraitFile(document, valueLength: number) {
   const value = Uint8Array.from({ length: valueLength }, (_, index) => index % 251);
   return replaceDataGroup(document, 2, encodeTlv(0x75, value));
+}
+
+export async function getFailure(document, options) {
+  return (await createSimulatedRead(document, options).runAttempt()).failure;
+}
+
+/** Reads and inspects `document`; returns the clone check's method and verdict. */
+export async function judgeClone(document, options) {
+  const chipRead = await createSimulatedRead(document, {
+    needsPortrait: false,
+    ...options,
+  }).readChip();
+  const { chipAuthenticity } = await inspectDocument(chipRead, createTestTrustStore());
+  return `${chipRead.cloneCheck.method} ${chipAuthenticity}`;
 }

@@ -3,7 +3,7 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import { ChipError } from './chipError';
 import { formatStatus, isWrongKeyStatus, statusWords } from './statusWords';
 
-export const MAX_SHORT_LC = 255;
+const MAX_SHORT_LC = 255;
 export const MAX_SHORT_LE = 256;
 export const MAX_EXTENDED_LE = 65_536;
 

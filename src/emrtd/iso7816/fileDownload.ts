@@ -1,10 +1,12 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 
+import { parseIfWellFormed } from '../tlv/malformedDataError';
 import { readTlvHeader } from '../tlv/readTlv';
 import { ChipError } from './chipError';
 import type { ChipFile } from './chipFiles';
 
-const LONG_LENGTH_FLAG = 0x80;
+/** A one-byte tag and a five-byte length field. With fewer bytes, the header may be incomplete. */
+const MAX_HEADER_LENGTH = 6;
 
 /** The bytes of one file received so far. It outlives a connection, so a read resumes at `offset`. */
 export class FileDownload {
@@ -33,11 +35,13 @@ export class FileDownload {
 
   private readTotalLength(): number | undefined {
     const bytes = this.getBytes();
-    // Every file's outer tag has one byte, so the second byte gives the size of the length field.
-    const lengthByteCount = Math.max(bytes[1] - LONG_LENGTH_FLAG, 0);
-    if (bytes.length < 2 || bytes.length < 2 + Math.min(lengthByteCount, 4)) return undefined;
+    const header =
+      bytes.length < MAX_HEADER_LENGTH
+        ? parseIfWellFormed(() => readTlvHeader(bytes))
+        : readTlvHeader(bytes);
+    if (!header) return undefined;
 
-    const { headerLength, valueLength } = readTlvHeader(bytes);
+    const { headerLength, valueLength } = header;
     if (valueLength === null) {
       throw new ChipError('malformed_data', 'The outer TLV of a file has an indefinite length');
     }

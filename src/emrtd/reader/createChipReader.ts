@@ -102,7 +102,7 @@ function makeCancellable(transport: NfcTransport, signal: AbortSignal): NfcTrans
   return {
     transceive: (command) =>
       new Promise((resolve, reject) => {
-        const cancel = () => reject(new NfcError('cancelled'));
+        const cancel = (): void => reject(new NfcError('cancelled'));
         if (signal.aborted) return cancel();
         signal.addEventListener('abort', cancel);
         transport

@@ -1,4 +1,5 @@
 import { parseDg1 } from '../lds/dg1';
+import { isNameFieldFull } from '../lds/isNameFieldFull';
 import { parseIfWellFormed } from '../tlv/malformedDataError';
 
 /** Up to this age at expiry, the same two-digit year also fits a living centenarian. */
@@ -15,7 +16,7 @@ export function needsPersonalDetails(dg1: Uint8Array): boolean {
   const expiryYear = Number(mrz.expiryDate.slice(0, 2));
   const ageAtExpiry = (expiryYear - Number(mrz.birthDate.slice(0, 2)) + 100) % 100;
   return (
-    !mrz.nameField.endsWith('<') ||
+    isNameFieldFull(mrz) ||
     ageAtExpiry <= MAX_AMBIGUOUS_AGE_AT_EXPIRY ||
     expiryYear === PERMANENT_EXPIRY_YEAR
   );

@@ -2,7 +2,7 @@ import type { RandomBytes } from '../../ports/random';
 import { performBac } from '../bac/performBac';
 import type { CamProof } from '../chip-auth/camProof';
 import type { ChipKey } from '../chipRead';
-import type { Channel } from '../iso7816/apdu';
+import type { Channel, ResponseApdu } from '../iso7816/apdu';
 import { ChipError } from '../iso7816/chipError';
 import { EMRTD_APPLICATION_ID } from '../iso7816/chipFiles';
 import { sendSelect } from '../iso7816/select';
@@ -40,8 +40,8 @@ export async function openSecureSession(
 ): Promise<OpenSession> {
   const { channel, settings } = options;
   if (knownAccess?.protocol === 'bac') return openWithBac(options, knownAccess.cardAccess);
-  if (knownAccess) await sendSelect(channel, 'masterFile');
-  const cardAccess = knownAccess?.cardAccess ?? (await readCardAccess(channel, settings));
+  // Finding the file again confirms that the master file is selected, which PACE may need.
+  const cardAccess = (await readCardAccess(channel, settings)) ?? knownAccess?.cardAccess;
 
   let paceError: unknown;
   for (const suite of listOfferedSuites(cardAccess).slice(0, MAX_TRIED_SUITE_COUNT)) {
@@ -104,7 +104,8 @@ async function openWithBac(
 }
 
 async function selectApplication(channel: Channel): Promise<void> {
-  const select = () => sendSelect(channel, 'application', EMRTD_APPLICATION_ID);
+  const select = (): Promise<ResponseApdu> =>
+    sendSelect(channel, 'application', EMRTD_APPLICATION_ID);
   let { status } = await select();
   // A chip that is still in secure messaging refuses the first plain command, which ends the session.
   if (isSecureMessagingStatus(status)) {

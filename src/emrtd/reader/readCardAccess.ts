@@ -3,7 +3,7 @@ import { chipFiles, MASTER_FILE_ID } from '../iso7816/chipFiles';
 import { downloadFile } from '../iso7816/downloadFile';
 import { FileDownload } from '../iso7816/fileDownload';
 import { sendSelect } from '../iso7816/select';
-import { disableExtendedLength, type TransferSettings } from '../iso7816/transferSettings';
+import type { TransferSettings } from '../iso7816/transferSettings';
 import { isCausedByChip } from './readFailure';
 
 async function tryDownload(
@@ -28,17 +28,20 @@ export async function readCardAccess(
   channel: Channel,
   settings: TransferSettings,
 ): Promise<Uint8Array | undefined> {
-  const { usesShortIdentifiers } = settings;
-  // The status of SELECT MF means nothing: chips refuse it and still serve the file, or accept it
-  // without leaving the application that iOS has selected.
-  await sendSelect(channel, 'masterFile');
-  let cardAccess = await tryDownload(channel, settings);
-  if (!cardAccess) {
+  const { usesShortIdentifiers, maxReadLength } = settings;
+  try {
+    // The status of SELECT MF means nothing: chips refuse it and still serve the file, or accept it
+    // without leaving the application that iOS has selected.
+    await sendSelect(channel, 'masterFile');
+    const cardAccess = await tryDownload(channel, settings);
+    if (cardAccess) return cardAccess;
     await sendSelect(channel, 'masterFile', MASTER_FILE_ID);
-    cardAccess = await tryDownload(channel, settings);
+    return await tryDownload(channel, settings);
+  } finally {
+    // A missing EF.CardAccess looks like a refused short identifier, and says nothing of other files.
+    settings.usesShortIdentifiers = usesShortIdentifiers;
+    if (maxReadLength > MAX_SHORT_LE && settings.maxReadLength <= MAX_SHORT_LE) {
+      settings.usesExtendedLength = false;
+    }
   }
-  // A missing EF.CardAccess looks like a refused short identifier, and says nothing of other files.
-  settings.usesShortIdentifiers = usesShortIdentifiers;
-  if (settings.maxReadLength <= MAX_SHORT_LE) disableExtendedLength(settings);
-  return cardAccess;
 }

@@ -23,7 +23,7 @@ export interface ConnectedRead {
 /** Reads the connected chip, authenticating again whenever it ends secure messaging. */
 export async function readConnectedChip(read: ConnectedRead): Promise<ChipRead> {
   const { options, state, randomBytes, reportProgress } = read;
-  const onChunk = () => reportProgress('reading');
+  const onChunk = (): void => reportProgress('reading');
   let isDocumentConfirmed = state.sod.offset === 0;
 
   reportProgress('authenticating');
