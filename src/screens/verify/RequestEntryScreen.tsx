@@ -20,7 +20,6 @@ export function RequestEntryScreen(): ReactElement {
     <ScreenLayout
       title={t('verify.entry.title')}
       headerButton={{ kind: 'back', onPress: navigation.goBack }}
-      footer={problem && <PasteProblemNotice problem={problem} />}
     >
       <MessagePanel
         icon="storefront-outline"
@@ -41,6 +40,7 @@ export function RequestEntryScreen(): ReactElement {
             onPress={pasteLink}
           />
         </RowCard>
+        {problem && <PasteProblemNotice problem={problem} />}
         <Notice tone="primary" icon="lock-outline" message={t('verify.entry.privacy')} />
       </MessagePanel>
     </ScreenLayout>

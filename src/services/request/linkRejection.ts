@@ -3,7 +3,7 @@ import { linkLimits } from '../../config/limits';
 const { maxNameLength, minAge, maxAge, minNonceLength, maxNonceLength } = linkLimits;
 
 /** The cause of each rejection for a developer. The holder's wording is in `i18n`. */
-export const linkRejectionMessages = {
+const linkRejectionMessages = {
   not_a_request: 'no sigilo://verify link was found',
   too_long: `the link exceeds ${linkLimits.maxByteCount} bytes`,
   malformed_encoding: 'a parameter is not percent-encoded UTF-8',

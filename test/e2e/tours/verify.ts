@@ -161,6 +161,30 @@ export const tours: Record<string, Tour> = {
     await capture('result-sending');
   },
 
+  async 'interrupted delivery'(app, capture) {
+    await app.setScenario('verify', { callbackResponse: 503 });
+    await reachConsent(app);
+    await sendAnswer(app);
+    await waitForHeading(app, 'verify.result.retrying.title');
+    await app.setScenario('device', { clockOffsetMs: HOUR_MS });
+    await waitForHeading(app, 'verify.result.expired_after_post.title');
+    await capture('result-expired-after-post');
+
+    await app.setScenario('device', { clockOffsetMs: 0 });
+    await app.setScenario('verify', { isOnline: false });
+    await reachConsent(app);
+    await sendAnswer(app);
+    await waitForHeading(app, 'verify.result.queued.title');
+    await app.setScenario('log', { areWritesFailing: true });
+    await app.setScenario('verify', { isOnline: true });
+    await waitForHeading(app, 'verify.result.not_sent.title');
+    await capture('result-not-sent');
+
+    await openRequest(app, sampleRequests.Expired);
+    await app.getText(app.t('verify.result.logFailed')).waitFor();
+    await capture('result-log-failure');
+  },
+
   async 'failed delivery'(app, capture) {
     for (const [callbackResponse, result] of [
       [400, 'rejected'],
