@@ -64,6 +64,8 @@ const MISSING_CELL_COST = 0.03;
 const EXTRA_CELL_COST = 1;
 const OFFSET_COST = 1.5;
 const MAX_OFFSET_COST = 5;
+/** TD2 is rare, and a TD3 zone whose lines end in glare resembles it. */
+const FORMAT_COSTS = { TD1: 0, TD2: 2, TD3: 0 };
 const MISMATCH_LIKELIHOOD = 0.35;
 
 const classIndices = Object.entries(charactersByClass).map(([name, characters]) => {
@@ -116,7 +118,7 @@ export function fitTemplate(lines: readonly (readonly Cell[] | undefined)[]): Te
         const scores = scoresByLine[firstLineIndex + rowIndex];
         return scores ? fitRow(scores, row) : { offset: 0, score: 0 };
       });
-      const score = rowFits.reduce((sum, fit) => sum + fit.score, 0);
+      const score = rowFits.reduce((sum, fit) => sum + fit.score, -FORMAT_COSTS[template.format]);
       return { template, firstLineIndex, offsets: rowFits.map((fit) => fit.offset), score };
     }),
   );

@@ -97,6 +97,21 @@ test('the back of a DNI is labelled when it is sideways in an uncropped, large p
   });
 });
 
+test('both sides of a DNI on one sheet are labelled', async () => {
+  const photocopy: Drawing = {
+    size: { width: 856, height: 1140 },
+    draw(canvas) {
+      idCardBack.draw(canvas);
+      canvas.drawPlaced({ x: 0, y: 600 }, 1, () => idCardFront.draw(canvas));
+    },
+  };
+  const analysis = await analyzeDrawing(photocopy, {
+    ...backInk,
+    signature: [390, 1032, 578, 1080],
+  });
+  expect(analysis.uncoveredLabels).toEqual([]);
+});
+
 test('an upside-down passport is labelled, and its zone repeats the printed values', async () => {
   const analysis = await analyzeDrawing(passportPage, passportInk, { degrees: 180 });
   expect(analysis).toMatchObject({

@@ -1,9 +1,15 @@
 import { getBoundingBox, getBoxCorners, transformPoint, type Matrix3 } from '../imaging/geometry';
 import { encloseBoxes, toLocalPoint, toOrientedBox, type OrientedBox } from '../text/orientedBox';
 import type { TextLine } from '../text/textLine';
-import { DNI_CAPTION_PATTERN, dniLayouts, dniValuePatterns, type LayoutField } from './dniLayouts';
+import {
+  CARD_SIZE,
+  DNI_CAPTION_PATTERN,
+  dniLayouts,
+  dniValuePatterns,
+  type LayoutField,
+} from './dniLayouts';
 import { getCoverage, type Field } from './field';
-import { registerLayout } from './registerLayout';
+import { registerLayout, type Registration } from './registerLayout';
 
 const MIN_VALUE_COVERAGE = 0.6;
 const MIN_VALUE_LENGTH = 3;
@@ -19,21 +25,26 @@ export function isDniValue({ text, confidence }: TextLine): boolean {
 }
 
 /**
- * The fields of one side of a Spanish DNI, or `undefined` for any other document. They come from
- * the card's layout, so a value has its field even when no model detects it.
+ * The fields of each side of a Spanish DNI in the image (a photocopy shows both); none for any
+ * other document. They come from the card's layout, so a value that no model detects has one too.
  */
-export function findDniFields(lines: readonly TextLine[]): Field[] | undefined {
-  const registration = registerLayout(dniLayouts, lines);
+export function findDniFields(lines: readonly TextLine[]): Field[] {
+  const first = registerLayout(dniLayouts, lines);
+  if (!first) return [];
+  const card = placeEdges([0, 0, CARD_SIZE.width, CARD_SIZE.height], first.matrix);
+  const outsideLines = lines.filter((line) => getCoverage(line.box, card) === 0);
+  const second = registerLayout(dniLayouts, outsideLines);
+  return [...placeFields(first, lines), ...(second ? placeFields(second, outsideLines) : [])];
+}
+
+/** A text field grows to hold the values detected in it, in case the layout is slightly off. */
+function placeFields({ layout, matrix }: Registration, lines: readonly TextLine[]): Field[] {
   const valueBoxes = lines.filter(isDniValue).map((line) => line.box);
-  return registration?.layout.fields.map(([label, edges, repeatedLabels]) => {
-    const box = placeEdges(edges, registration.matrix);
+  return layout.fields.map(([label, edges, repeatedLabels]) => {
+    const box = placeEdges(edges, matrix);
+    if (label === 'photo' || label === 'signature') return { label, repeatedLabels, box };
     const contents = valueBoxes.filter((value) => getCoverage(value, box) >= MIN_VALUE_COVERAGE);
-    const isPicture = label === 'photo' || label === 'signature';
-    return {
-      label,
-      repeatedLabels,
-      box: isPicture ? box : encloseBoxes([box, ...contents], box.angle),
-    };
+    return { label, repeatedLabels, box: encloseBoxes([box, ...contents], box.angle) };
   });
 }
 

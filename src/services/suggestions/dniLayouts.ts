@@ -1,6 +1,9 @@
 import type { FieldLabel } from '../../ports/textDetector';
 
-/** Coordinates are tenths of a millimetre from the top left of the card (856 × 540). */
+/** The ID-1 format, in tenths of a millimetre. */
+export const CARD_SIZE = { width: 856, height: 540 };
+
+/** Coordinates are in the units of `CARD_SIZE`, from the top left of the card. */
 export interface CardLayout {
   /** Text that locates the layout, with the centre of the match. */
   anchors: readonly (readonly [pattern: RegExp, x: number, y: number])[];

@@ -33,7 +33,7 @@ export function labelPage(allLines: readonly TextLine[], scan?: ZoneScan): Label
   const identity = getIdentity(scan);
 
   const dniFields = findDniFields(allLines);
-  if (dniFields) {
+  if (dniFields.length > 0) {
     const otherLines = excludeCovered(lines, dniFields).filter(isDniValue);
     const fields = [...dniFields, ...zoneFields, ...otherLines.map(toDniValueField)];
     return {

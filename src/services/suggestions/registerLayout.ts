@@ -1,6 +1,6 @@
 import { getBoxCorners, getDistance, transformPoint, type Matrix3 } from '../imaging/geometry';
 import { locateText, type TextLine } from '../text/textLine';
-import type { CardLayout } from './dniLayouts';
+import { CARD_SIZE, type CardLayout } from './dniLayouts';
 import { fitAffine, type PointPair } from './fitAffine';
 
 export interface Registration {
@@ -15,7 +15,7 @@ interface AnchorMatch extends PointPair {
   angle: number;
 }
 
-const CARD_CORNERS = getBoxCorners({ x: 0, y: 0, width: 856, height: 540 });
+const CARD_CORNERS = getBoxCorners({ x: 0, y: 0, ...CARD_SIZE });
 const MIN_ANCHOR_COUNT = 4;
 /** In card units. */
 const MIN_BASELINE_LENGTH = 150;
