@@ -16,7 +16,12 @@ import {
 } from '../../services/imaging/geometry';
 import { findNearestIndex } from '../../services/redaction/boxDrag';
 import { getUprightView, moveCorner } from '../../services/redaction/crop';
-import { getViewport, toImagePoint, toViewPoint } from '../../services/redaction/viewport';
+import {
+  getViewport,
+  toImagePoint,
+  toViewBox,
+  toViewPoint,
+} from '../../services/redaction/viewport';
 import { CornerHandle } from './CornerHandle';
 import { Magnifier } from './Magnifier';
 import { createPolygonPath } from './polygonPath';
@@ -62,6 +67,7 @@ export function CropCanvas({ photoUri, photoSize, quad, onChange }: CropCanvasPr
   const corners = (drag ? getDraggedQuad(drag) : quad).map(toUpright);
   const viewCorners = corners.map((corner) => toViewPoint(viewport, corner));
   const outlinePath = createPolygonPath(viewCorners);
+  const photoBox = toViewBox(viewport, { x: 0, y: 0, ...upright.size });
   const photo = { uri: photoUri, upright, viewport };
 
   return (
@@ -71,7 +77,7 @@ export function CropCanvas({ photoUri, photoSize, quad, onChange }: CropCanvasPr
         <View aria-hidden className="absolute inset-0">
           <Svg {...viewSize}>
             <Path
-              d={createPolygonPath(getBoxCorners({ x: 0, y: 0, ...viewSize })) + outlinePath}
+              d={createPolygonPath(getBoxCorners(photoBox)) + outlinePath}
               fillRule="evenodd"
               fill={palette.scrim}
             />

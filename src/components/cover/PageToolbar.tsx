@@ -20,7 +20,7 @@ interface PageToolbarProps {
 export function PageToolbar(props: PageToolbarProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap items-center justify-between pl-3 pr-1 pt-1">
+    <View className="flex-row flex-wrap items-center justify-between pl-1.5 pt-1 min-[360px]:pl-4 min-[360px]:pr-1">
       <View className="py-1.5">
         <ChoiceChips
           isOnBackdrop

@@ -12,34 +12,24 @@ import { useServices } from '../useServices';
 import { useStores } from '../useStores';
 
 export interface CopyExport {
-  isBusy: boolean;
-  isConfirming: boolean;
   failedStage: ExportStage | undefined;
-  /** Exports, or first asks when `needsConfirmation`. */
-  requestExport: () => Promise<void>;
-  confirmExport: () => Promise<void>;
-  dismissDialog: () => void;
+  dismissFailure: () => void;
+  /** Exports `copy` and opens the result. */
+  shareCopy: (copy: FlattenedCopy, format: ExportFormat) => Promise<void>;
 }
 
-type ExportStatus = 'idle' | 'confirming' | 'exporting' | { failedStage: ExportStage };
-
-/** Exports the copy on show and opens the result. */
-export function useCopyExport(
-  copy: FlattenedCopy | undefined,
-  format: ExportFormat,
-  needsConfirmation: boolean,
-): CopyExport {
+export function useCopyExport(): CopyExport {
   const { feedback } = useServices();
   const { cover } = useStores();
   const resetStack = useResetStack();
-  const [status, setStatus] = useState<ExportStatus>('idle');
+  const [isExporting, setIsExporting] = useState(false);
+  const [failedStage, setFailedStage] = useState<ExportStage>();
   // Going back would let the share sheet open over the editor, with a copy that is being changed.
-  useBackInterception(status === 'exporting', () => undefined);
+  useBackInterception(isExporting, () => undefined);
 
-  async function confirmExport(): Promise<void> {
-    if (!copy) return setStatus('idle');
+  async function shareCopy(copy: FlattenedCopy, format: ExportFormat): Promise<void> {
     const { jobId, exportCopy } = cover.getState();
-    setStatus('exporting');
+    setIsExporting(true);
     try {
       await exportCopy(copy, format);
       if (cover.getState().jobId !== jobId) return;
@@ -47,16 +37,10 @@ export function useCopyExport(
       resetStack([{ name: 'CoverResult' }]);
     } catch (error) {
       feedback.playHaptic('error');
-      setStatus({ failedStage: error instanceof ExportError ? error.stage : 'file' });
+      setIsExporting(false);
+      setFailedStage(error instanceof ExportError ? error.stage : 'file');
     }
   }
 
-  return {
-    isBusy: status === 'exporting',
-    isConfirming: status === 'confirming' && needsConfirmation,
-    failedStage: typeof status === 'object' ? status.failedStage : undefined,
-    requestExport: async () => (needsConfirmation ? setStatus('confirming') : confirmExport()),
-    confirmExport,
-    dismissDialog: () => setStatus('idle'),
-  };
+  return { failedStage, dismissFailure: () => setFailedStage(undefined), shareCopy };
 }

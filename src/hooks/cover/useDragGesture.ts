@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { Point } from '../../services/imaging/geometry';
 
 const MIN_DRAG_DISTANCE = 6;
@@ -40,6 +41,11 @@ function createDragTracker(): {
 export function useDragGesture(testId: string, onDrop: (drag: Drag) => void): DragGesture {
   const [tracker] = useState(createDragTracker);
   const [drag, setDrag] = useState<Drag>();
+
+  const navigation = useAppNavigation();
+
+  // From iOS 26 a swipe to the right anywhere on the screen goes back by default.
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   function cancelDrag(): void {
     tracker.setStart(undefined);

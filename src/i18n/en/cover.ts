@@ -79,7 +79,7 @@ export const cover = {
     detecting: 'Looking for details… You can already draw',
     addBox: 'Add a box',
     otherText: 'Other text ({{total}})',
-    greyscale: 'Black and white',
+    greyscale: 'Greyscale',
     preview: 'Preview',
   },
   presets: {
@@ -159,10 +159,7 @@ export const cover = {
     assurance:
       'Suggestions can miss a detail. The black boxes are part of the picture and cannot be removed. The file has no location or camera data.',
     share: 'Share',
-    unchecked: {
-      title: 'Share without suggestions?',
-      confirm: 'Share anyway',
-    },
+    selfCheck: 'I have checked it myself',
   },
   exportProblems: {
     file: {

@@ -2,7 +2,7 @@ import type { cover as english } from '../en/cover';
 
 export const cover: typeof english = {
   title: 'Tapar una copia',
-  sides: { label: 'Cara', front: 'Anverso', back: 'Reverso', addBack: '+ Reverso' },
+  sides: { label: 'Cara', front: 'Delante', back: 'Detrás', addBack: '+ Detrás' },
   capture: {
     titles: { front: 'Fotografía el anverso', back: 'Fotografía el reverso' },
     searching: 'Apoya el documento con las cuatro esquinas a la vista',
@@ -81,7 +81,7 @@ export const cover: typeof english = {
     detecting: 'Buscando datos… Ya puedes dibujar',
     addBox: 'Añadir un recuadro',
     otherText: 'Otros textos ({{total}})',
-    greyscale: 'Blanco y negro',
+    greyscale: 'Escala de grises',
     preview: 'Vista previa',
   },
   presets: {
@@ -161,10 +161,7 @@ export const cover: typeof english = {
     assurance:
       'Las sugerencias pueden saltarse un dato. Los recuadros negros forman parte de la imagen y no se pueden quitar. El archivo no lleva ubicación ni datos de la cámara.',
     share: 'Compartir',
-    unchecked: {
-      title: '¿Compartir sin sugerencias?',
-      confirm: 'Compartir igualmente',
-    },
+    selfCheck: 'Ya la he revisado yo',
   },
   exportProblems: {
     file: {

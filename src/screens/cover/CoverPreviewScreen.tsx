@@ -1,11 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
 import { PillButton } from '../../components/common/PillButton';
 import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { SwitchRow } from '../../components/common/SwitchRow';
 import { CopyPreview } from '../../components/cover/CopyPreview';
 import { CopyWarnings } from '../../components/cover/CopyWarnings';
 import { ExportProblemDialog } from '../../components/cover/ExportProblemDialog';
@@ -25,13 +27,15 @@ export function CoverPreviewScreen(): ReactElement {
   const { regions, uncheckedSides, exposingFields } = useCopyReview();
   const [format, setFormat] = useState<ExportFormat>('jpeg');
   const copy = rendering.status === 'ready' ? rendering.copy : undefined;
-  const sharing = useCopyExport(copy, format, uncheckedSides.length > 0);
+  const sharing = useCopyExport();
+  const [isSelfChecked, setIsSelfChecked] = useState(false);
+  const needsSelfCheck = uncheckedSides.length > 0;
 
   const footer =
     rendering.status === 'failed' ? (
       <PillButton label={t('common.tryAgain')} onPress={rendering.retry} />
     ) : (
-      <>
+      <View className="gap-3">
         <SegmentedControl
           label={t('cover.preview.format')}
           options={exportFormats.map((value) => ({
@@ -44,11 +48,10 @@ export function CoverPreviewScreen(): ReactElement {
         <PillButton
           icon="share-variant"
           label={t('cover.preview.share')}
-          isDisabled={!copy}
-          isBusy={sharing.isBusy}
-          onPress={sharing.requestExport}
+          isDisabled={!copy || (needsSelfCheck && !isSelfChecked)}
+          onPress={() => copy && sharing.shareCopy(copy, format)}
         />
-      </>
+      </View>
     );
 
   return (
@@ -63,6 +66,15 @@ export function CoverPreviewScreen(): ReactElement {
         exposingFields={exposingFields}
         onRetry={retryDetection}
       />
+      {needsSelfCheck && (
+        <Card>
+          <SwitchRow
+            title={t('cover.preview.selfCheck')}
+            isOn={isSelfChecked}
+            onChange={setIsSelfChecked}
+          />
+        </Card>
+      )}
       <CopyPreview rendering={rendering} />
       {copy &&
         (regions.some((region) => region.isHidden) ? (
@@ -79,18 +91,8 @@ export function CoverPreviewScreen(): ReactElement {
             message={t('cover.warnings.nothingHidden.body')}
           />
         ))}
-      <ConfirmDialog
-        isVisible={sharing.isConfirming}
-        icon="alert-outline"
-        tone="warning"
-        title={t('cover.preview.unchecked.title')}
-        message={t('cover.warnings.checkYourself')}
-        confirmLabel={t('cover.preview.unchecked.confirm')}
-        onConfirm={sharing.confirmExport}
-        onDismiss={sharing.dismissDialog}
-      />
       {sharing.failedStage && (
-        <ExportProblemDialog stage={sharing.failedStage} onDismiss={sharing.dismissDialog} />
+        <ExportProblemDialog stage={sharing.failedStage} onDismiss={sharing.dismissFailure} />
       )}
     </ScreenLayout>
   );

@@ -16,7 +16,7 @@ import { drawTransformedImage, getImageSize, renderImage } from '../imaging/rast
 import { scaleToLongSide } from '../imaging/resize';
 
 /** About 475 dpi for an ID card. */
-export const PAGE_LONG_SIDE = 1600;
+const PAGE_LONG_SIDE = 1600;
 
 /** A phone's main camera, as a fraction of the photo's long side (26 mm equivalent). */
 const FOCAL_LENGTH_RATIO = 0.75;
