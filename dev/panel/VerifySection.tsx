@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -11,8 +11,20 @@ import { ReceivedAnswer } from './ReceivedAnswer';
 export function VerifySection({ standIns }: SectionProps): ReactElement {
   const { scenario, emitLink } = standIns.verify;
   const { isOnline, callbackResponse, receivedPosts } = useStore(scenario);
-  const [link, setLink] = useState('');
+  const [firstLink] = useState(() =>
+    createSampleLink(standIns.services, {
+      ...sampleRequests['Age and name'],
+      lifetimeSeconds: 3600,
+    }),
+  );
+  const [link, setLink] = useState(firstLink);
   const [channel, setChannel] = useState<'tap' | 'clipboard' | 'qr'>('tap');
+
+  // Paste link and Scan QR code work from Home before the panel has been touched.
+  useEffect(() => {
+    standIns.device.scenario.setState({ clipboardText: firstLink });
+    standIns.camera.scenario.setState({ qrText: firstLink });
+  }, [standIns, firstLink]);
 
   function presentLink(text: string): void {
     setLink(text);
