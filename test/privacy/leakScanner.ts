@@ -25,9 +25,19 @@ function listWindows(bytes: Uint8Array): Uint8Array[] {
   );
 }
 
+/** The tables before a JPEG's start-of-scan marker are standard, and occur in any JPEG. */
+function skipJpegTables(file: Uint8Array): Uint8Array {
+  const buffer = Buffer.from(file);
+  const jpegOffset = buffer.indexOf('ffd8ff', 0, 'hex');
+  return jpegOffset < 0 ? file : file.subarray(buffer.indexOf('ffda', jpegOffset, 'hex'));
+}
+
 const chipFiles = ['idCard', 'passport', 'alteredDg1']
   .map(getSpecimenDocument)
-  .flatMap(({ sod, dataGroups }) => [sod, ...dataGroups.values()]);
+  .flatMap(({ sod, dataGroups }) => [
+    sod,
+    ...[...dataGroups].map(([number, file]) => (number === 2 ? skipJpegTables(file) : file)),
+  ]);
 
 const needlesByKind = {
   'birth date': [
@@ -74,6 +84,8 @@ function scanValue(location: string, value: unknown, visited: Set<unknown>): str
   if (typeof value !== 'object' || value === null || visited.has(value)) return [];
   visited.add(value);
   if ('readPixels' in value) return [`image in ${location}`];
+  // Other Skia objects, such as a typeface, refer to the whole WebAssembly heap.
+  if ('CanvasKit' in value || ArrayBuffer.isView(value)) return [];
   const entries = value instanceof Map ? [...value] : Object.entries(value);
   return entries.flatMap(([key, child]) => scanValue(`${location}.${key}`, child, visited));
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../hooks/useServices';
 import { useValidationsStore } from '../../hooks/useStores';
+import { useForegroundDate } from '../../hooks/validations/useForegroundDate';
 import { insertDayHeadings } from '../../services/validations/groupByDay';
 import type { LogEntry, UnreadableEntry } from '../../services/validations/logEntry';
 import { PageList } from '../common/PageList';
@@ -18,7 +19,8 @@ interface LogListProps {
 
 export function LogList({ entries, onOpen }: LogListProps): ReactElement {
   const { t } = useTranslation();
-  const { clock, validationLog } = useServices();
+  const { validationLog } = useServices();
+  const now = useForegroundDate();
   const { filter, setFilter, loadFirstPage, loadNextPage } = useValidationsStore((state) => state);
   const [unreadableEntry, setUnreadableEntry] = useState<UnreadableEntry>();
   const items = useMemo(() => insertDayHeadings(entries), [entries]);
@@ -43,7 +45,7 @@ export function LogList({ entries, onOpen }: LogListProps): ReactElement {
         onEndReached={loadNextPage}
         header={<LogFilterBar filter={filter} onChange={setFilter} />}
         emptyState={<NoMatchPanel filter={filter} onChange={setFilter} />}
-        renderRow={(item) => <LogListRow item={item} now={clock.getNow()} onPress={openEntry} />}
+        renderRow={(item) => <LogListRow item={item} now={now} onPress={openEntry} />}
       />
       {unreadableEntry && (
         <DeleteEntryDialog

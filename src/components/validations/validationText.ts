@@ -7,7 +7,7 @@ import { formatClaimResult } from '../verify/claimText';
 
 export type DisplayStatus = Exclude<Validation['status'], 'pending'> | 'queued' | 'sending';
 
-export interface Fact {
+interface Fact {
   label: string;
   value: string;
 }

@@ -4,7 +4,7 @@ import { getLogFailure, type LogFailure } from '../../services/storage/storageEr
 import type { Validation } from '../../services/validations/validation';
 import { useServices } from '../useServices';
 
-export type ValidationState =
+type ValidationState =
   | { status: 'loading' }
   | { status: 'missing' }
   | { status: 'failed'; failure: LogFailure }

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { getSampleDraft } from '../../../dev/specimens/sampleValidations';
 import { typeInField } from '../../../test/support/chipSteps';
-import { addRow, EMPTY_LOG_TEXT, openTab } from '../../../test/support/logSteps';
+import { addRow, EMPTY_LOG_TEXT, leaveAndReturn, openTab } from '../../../test/support/logSteps';
 import { pressButton, pressControl, renderApp, setScenario } from '../../../test/support/renderApp';
 import { formatLocator } from '../../services/validations/locator';
 
@@ -44,6 +44,13 @@ describe('list', () => {
       'Yesterday',
       'Covered copy',
     ]);
+  });
+
+  test('Today becomes Yesterday when the app returns a day later', async () => {
+    const { app } = await openList(coverDraft);
+    await setScenario(app.device, { clockOffsetMs: DAY_MS });
+    await leaveAndReturn(app);
+    expect(screen.getByText('Yesterday')).toBeOnTheScreen();
   });
 
   test('a filter shows one type, and its empty state leads back to all', async () => {
