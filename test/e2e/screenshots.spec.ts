@@ -7,18 +7,28 @@ const viewports = {
   phone: { width: 390, height: 844 },
 };
 
-/** `VARIANTS=phone-light,small-dark` limits a run to those variants. */
-const selectedVariants = process.env.VARIANTS?.split(',');
+/** A browser has no system text size, so this doubles the app's text but not its icons. */
+const LARGE_TEXT_CSS = '[dir=auto]:not([aria-hidden]) { zoom: 2 }';
 
-const variants = Object.entries(viewports)
-  .flatMap(([size, viewport]) =>
+const allVariants = [
+  {
+    name: 'phone-large-text',
+    viewport: viewports.phone,
+    colorScheme: 'light',
+    css: LARGE_TEXT_CSS,
+  },
+  ...Object.entries(viewports).flatMap(([size, viewport]) =>
     ['dark', 'light'].map((colorScheme) => ({
       name: `${size}-${colorScheme}`,
       viewport,
       colorScheme,
     })),
-  )
-  .filter(({ name }) => selectedVariants?.includes(name) ?? true);
+  ),
+];
+
+/** `VARIANTS=phone-light,small-dark` limits a run to those variants. */
+const selectedNames = process.env.VARIANTS?.split(',');
+const variants = allVariants.filter(({ name }) => selectedNames?.includes(name) ?? true);
 
 const LAYOUT_DELAY_MS = 200;
 
@@ -31,13 +41,15 @@ for (const [language, locale] of Object.entries({ en: 'en-GB', es: 'es-ES' })) {
         await app.open();
         await tour(app, async (stateName) => {
           await app.waitUntilSettled();
-          for (const { name, viewport, colorScheme } of variants) {
+          for (const { name, viewport, colorScheme, css } of variants) {
             await page.setViewportSize(viewport);
             await page.emulateMedia({ colorScheme });
+            const style = css && (await page.addStyleTag({ content: css }));
             await page.waitForTimeout(LAYOUT_DELAY_MS);
             await page.screenshot({
               path: `screenshots/${language}-${name}/${area}-${stateName}.png`,
             });
+            await style?.evaluate((element) => element.remove());
           }
           await page.setViewportSize(viewports.phone);
         });
