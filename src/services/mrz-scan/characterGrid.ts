@@ -21,6 +21,7 @@ export interface CharacterGrid {
 export const EMPTY_CELL: Cell = Array.from(MRZ_ALPHABET, () => 0);
 
 const MIN_CHARACTER_COUNT = 6;
+const MIN_CHARACTER_EVIDENCE = 0.1;
 
 const alphabetClasses = CHARACTER_CLASSES.flatMap((character, classIndex) => {
   const alphabetIndex = getAlphabetIndex(character);
@@ -92,6 +93,12 @@ function readCell({ data, stepCount }: LineProbabilities, start: number, end: nu
   return total > 1 ? cell.map((evidence) => evidence / total) : cell;
 }
 
+/** A cell with next to no evidence, such as a gap between words, is a space. */
 export function getLikeliestText(cells: readonly Cell[]): string {
-  return cells.map((cell) => MRZ_ALPHABET[cell.indexOf(Math.max(...cell))]).join('');
+  return cells
+    .map((cell) => {
+      const evidence = Math.max(...cell);
+      return evidence < MIN_CHARACTER_EVIDENCE ? ' ' : MRZ_ALPHABET[cell.indexOf(evidence)];
+    })
+    .join('');
 }

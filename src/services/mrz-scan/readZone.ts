@@ -45,8 +45,21 @@ export async function readZone(reader: TextReader, zone: Zone): Promise<DecodedZ
     if (viewCount < MIN_VIEW_COUNT) continue;
     const cells = lineCells.map((lineCell, index) => averageCells(lineCell, readings[index]));
     const decoded = decodeZone(zone.template, cells);
+    if (decoded.status === 'verified' && isNumberStartFaint(zone)) {
+      return { ...decoded, status: 'tentative' };
+    }
     if (decoded.status === 'verified' || viewCount === VIEWS.length) return decoded;
   }
+}
+
+/**
+ * Whether the whole-line read missed the number's first characters. Under such glare a short crop
+ * still guesses them, and the check digit cannot tell U from 0.
+ */
+function isNumberStartFaint({ template, offsets }: Zone): boolean {
+  const [start] = getLayout(template).documentNumber;
+  const rowLength = template.rows[0].length;
+  return (start % rowLength) + offsets[Math.floor(start / rowLength)] < 0;
 }
 
 function getAlignedCells({ template, rows, offsets }: Zone): Cell[] {

@@ -45,6 +45,13 @@ test('there is no key when the line of the dates was not detected', async () => 
   expect((await scanImage(reader))?.status).toBe('invalid');
 });
 
+test('two dates with a gap between them are no zone', async () => {
+  const { reader } = simulateZone(['0206202100002062031'], {
+    isHidden: (_, column) => column % 11 >= 8,
+  });
+  expect(await scanImage(reader)).toBeUndefined();
+});
+
 test('long lines of ordinary text are no zone', async () => {
   const { reader } = simulateZone([
     'THEBEAREROFTHISDOCUMENTISENTITLED',

@@ -14,7 +14,7 @@ import { getOrientedCorners, padBox } from '../text/orientedBox';
 import { readPage } from '../text/readPage';
 import { createTextReader, createWorkingImage } from '../text/textReader';
 import type { Field } from './field';
-import { findPortraits } from './findPortraits';
+import { findPortraits, trimPortrait } from './findPortraits';
 import { labelPage, type LabeledPage } from './labelPage';
 import { getPortraitArea } from './passportFields';
 import { getZoneBox } from './zoneField';
@@ -74,7 +74,10 @@ async function analyzeImage(
   if (scan && page.documentKind === 'passport' && portraits.length === 0) {
     portraits.push(getPortraitArea(getZoneBox(scan.zone)));
   }
-  const photoFields = portraits.map((box): Field => ({ box, label: 'photo' }));
+  const photoFields = portraits.map((box): Field => ({
+    box: trimPortrait(box, lineBoxes),
+    label: 'photo',
+  }));
   return { ...page, fields: [...photoFields, ...page.fields] };
 }
 

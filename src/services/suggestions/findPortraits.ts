@@ -3,9 +3,14 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { InferenceRuntime } from '../../ports/inference';
 import type { SkiaApi } from '../../ports/skia';
 import { detectFaces, suppressOverlappingFaces, type DetectedFace } from '../face/detectFaces';
-import { createRectifyingMatrix, type Box, type Size } from '../imaging/geometry';
+import { createRectifyingMatrix, getBoxCenter, type Box, type Size } from '../imaging/geometry';
 import { drawTransformedImage, renderImage } from '../imaging/raster';
-import { getOrientedCorners, toOrientedBox, type OrientedBox } from '../text/orientedBox';
+import {
+  getLocalBounds,
+  getOrientedCorners,
+  toOrientedBox,
+  type OrientedBox,
+} from '../text/orientedBox';
 import { getCoverage } from './field';
 
 const UPRIGHT_SIDE_LENGTH = 768;
@@ -52,6 +57,26 @@ export async function findPortraits(
   return portraits.filter((portrait, index) =>
     portraits.slice(0, index).every((better) => getCoverage(portrait, better) < 0.7),
   );
+}
+
+/** Moves the right side of `portrait` back from the values printed beside it, never on to the face. */
+export function trimPortrait(
+  portrait: OrientedBox,
+  valueBoxes: readonly OrientedBox[],
+): OrientedBox {
+  const { width, height } = portrait;
+  const faceRight = width / 2 / (1 + 2 * MARGINS.side);
+  const valueLefts = valueBoxes
+    .map((box) => getLocalBounds(portrait, [box]))
+    .filter((bounds) => bounds.x > faceRight && Math.abs(getBoxCenter(bounds).y) < height / 2)
+    .map((bounds) => Math.max(faceRight, bounds.x - bounds.height / 3));
+  const right = Math.min(width / 2, ...valueLefts);
+  return toOrientedBox(portrait, {
+    x: -width / 2,
+    y: -height / 2,
+    width: width / 2 + right,
+    height,
+  });
 }
 
 function isPortrait({ box, score }: DetectedFace): boolean {

@@ -43,8 +43,15 @@ export function findPassportFields(
   zoneFields: MrzFields,
   zoneBox: OrientedBox,
 ): Field[] {
+  function getCenterY({ box }: TextLine): number {
+    return toLocalPoint(zoneBox, box.center).y;
+  }
+
   const lines = textLines.map((line) => labelLine(line, zoneFields));
-  const values = lines.filter((line) => !line.captionLabel);
+  // Top to bottom, so that a caption takes the nearest line below it.
+  const values = lines
+    .filter((line) => !line.captionLabel)
+    .sort((first, second) => getCenterY(first) - getCenterY(second));
   const otherFields: Field[] = [];
   for (const { box, captionLabel: label } of lines) {
     if (!label || label === 'signature') continue;
