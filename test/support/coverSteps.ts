@@ -9,6 +9,7 @@ const PAGE_MARGIN = 8;
 const PIXELS_PER_DP = 4;
 
 export async function takePhoto() {
+  await screen.findByText('Edges found. Take the photo');
   await pressButton('Take photo');
   await screen.findByRole('button', { name: 'Rotate' });
 }

@@ -89,7 +89,7 @@ export const cover: typeof english = {
     landlord: 'Casero',
     hotel: 'Hotel',
     carRental: 'Alquilar coche',
-    custom: 'A medida',
+    custom: 'Otro',
     note: 'Un punto de partida, no asesoramiento legal. Comprueba qué necesitan.',
   },
   fields: {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { acceptCrop, fireGesture, takePhoto } from '../../../test/support/coverSteps';
@@ -17,7 +17,9 @@ beforeEach(async () => {
   await takePhoto();
   // Shows the 1200×1600 photo at a quarter of its size, inside a margin of 24.
   const layout = { width: 348, height: 448 };
-  fireEvent(screen.getByTestId('crop-canvas'), 'layout', { nativeEvent: { layout } });
+  await act(async () =>
+    fireEvent(screen.getByTestId('crop-canvas'), 'layout', { nativeEvent: { layout } }),
+  );
 });
 
 test('a drag moves the nearest corner as far as the finger moved', async () => {
@@ -50,7 +52,7 @@ test('the back can be added from the first crop, and removed again', async () =>
 
   await pressButton('Crop, rotate or retake');
   await pressButton('Remove');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Remove' }).at(-1));
+  fireEvent.press(screen.getAllByRole('button', { name: 'Remove' })[0]);
 
   expect(await screen.findByRole('radio', { name: 'Add back' })).toBeOnTheScreen();
 });
