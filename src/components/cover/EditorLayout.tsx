@@ -5,7 +5,7 @@ import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import type { Size } from '../../services/imaging/geometry';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 640;
-const SIDE_PANEL_WIDTH = 360;
+const SIDE_PANEL_WIDTH = 390;
 /** The toolbar and the status bar, and the margins beside the page. */
 const STAGE_CHROME = { width: 32, height: 116 };
 const MAX_STAGE_HEIGHT_RATIO = 0.58;
@@ -45,11 +45,7 @@ export function EditorLayout({
   }
 
   return (
-    <View
-      testID="editor-area"
-      className={`flex-1 ${isSideBySide ? 'flex-row' : ''}`}
-      onLayout={onLayout}
-    >
+    <View className={`flex-1 ${isSideBySide ? 'flex-row' : ''}`} onLayout={onLayout}>
       <View
         className="overflow-hidden bg-backdrop"
         style={isSideBySide ? { flex: 1 } : stackedStyle}

@@ -2,13 +2,8 @@ import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
 import type { SkiaApi } from '../../ports/skia';
 import type { Size } from '../imaging/geometry';
-import {
-  drawTransformedImage,
-  encodeJpegDataUri,
-  getImageSize,
-  renderImage,
-} from '../imaging/raster';
-import { createResizingMatrix, scaleToLongSide } from '../imaging/resize';
+import { encodeJpegDataUri, getImageSize, renderImage } from '../imaging/raster';
+import { drawResizedImage, scaleToLongSide } from '../imaging/resize';
 import { drawGreyscaleImage } from './greyscale';
 
 const DISPLAY_LONG_SIDE = 1600;
@@ -25,9 +20,7 @@ function renderDataUri(skia: SkiaApi, size: Size, draw: (canvas: SkCanvas) => vo
 
 export function createPhotoUri(skia: SkiaApi, photo: SkImage): string {
   const size = scaleToLongSide(getImageSize(photo), DISPLAY_LONG_SIDE);
-  return renderDataUri(skia, size, (canvas) =>
-    drawTransformedImage(canvas, photo, createResizingMatrix(photo, size)),
-  );
+  return renderDataUri(skia, size, (canvas) => drawResizedImage(canvas, photo, size));
 }
 
 export function createPageUri(skia: SkiaApi, page: SkImage, isGreyscale: boolean): string {

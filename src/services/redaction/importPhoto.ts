@@ -2,14 +2,8 @@ import type { SkImage } from '@shopify/react-native-skia';
 import { imageDimensionsFromData } from 'image-dimensions';
 
 import type { SkiaApi } from '../../ports/skia';
-import {
-  decodeImage,
-  drawTransformedImage,
-  getImageSize,
-  ImageDecodeError,
-  renderImage,
-} from '../imaging/raster';
-import { createResizingMatrix } from '../imaging/resize';
+import { decodeImage, getImageSize, ImageDecodeError, renderImage } from '../imaging/raster';
+import { drawResizedImage } from '../imaging/resize';
 import { checkPhotoByteCount, checkPhotoSize, getImportedSize, PhotoError } from './photoLimits';
 import { isTruncatedImage } from './truncation';
 
@@ -24,7 +18,7 @@ export function importPhoto(skia: SkiaApi, bytes: Uint8Array): SkImage {
     const size = getImportedSize(getImageSize(source));
     return renderImage(skia, size, (canvas) => {
       canvas.clear(skia.Color('white'));
-      drawTransformedImage(canvas, source, createResizingMatrix(source, size));
+      drawResizedImage(canvas, source, size);
     });
   } finally {
     source.dispose();
