@@ -39,7 +39,7 @@ export function RecipientDialog({
   return (
     <ConfirmDialog
       isVisible
-      icon="watermark"
+      icon="account-edit-outline"
       title={t('cover.recipient.title')}
       message={t('cover.recipient.body')}
       confirmLabel={t('common.continue')}
