@@ -1,6 +1,7 @@
 import { weierstrass, type WeierstrassPointCons } from '@noble/curves/abstract/weierstrass.js';
 
 import { standardCurves, type CurveName, type CurveParameters } from './curveParameters';
+import { createPrimeField } from './modularReduction';
 
 /** noble's point class. Pass it to `ecdsa` for signatures. */
 export type Curve = WeierstrassPointCons<bigint>;
@@ -13,7 +14,7 @@ const curveNames = Object.keys(standardCurves) as CurveName[];
 const curvesByName = new Map<CurveName, Curve>();
 
 function createCurve({ p, a, b, Gx, Gy, n, h }: CurveParameters): Curve {
-  const curve = weierstrass({ p, a, b, Gx, Gy, n, h });
+  const curve = weierstrass({ p, a, b, Gx, Gy, n, h }, { Fp: createPrimeField(p) });
   // Window size 1 disables the generator's table, which costs about six multiplications to build.
   curve.BASE.precompute(1);
   return curve;

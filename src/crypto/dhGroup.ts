@@ -7,20 +7,22 @@ import {
 
 import type { DhParameters } from './dhParameters';
 import type { KeyAgreementGroup } from './keyAgreementGroup';
+import { createReducer } from './modularReduction';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** Without q, private keys have 256 bits: twice the strength of a 3072-bit modulus. */
 const DEFAULT_PRIVATE_KEY_BOUND = 1n << 256n;
 const EXPONENT_BITS_PER_SLICE = 128;
 
-/** Square and multiply, in slices: a full 2048-bit exponent would block Hermes for a second. */
+/** Square and multiply, in slices, so that a 2048-bit exponent does not block the thread. */
 async function computePower(base: bigint, exponent: bigint, modulus: bigint): Promise<bigint> {
   const bits = exponent.toString(2);
+  const reduce = createReducer(modulus);
   let result = 1n;
   for (let index = 0; index < bits.length; index++) {
     if (index % EXPONENT_BITS_PER_SLICE === 0) await yieldToEventLoop();
-    result = (result * result) % modulus;
-    if (bits[index] === '1') result = (result * base) % modulus;
+    result = reduce(result * result);
+    if (bits[index] === '1') result = reduce(result * base);
   }
   return result;
 }
