@@ -29,6 +29,8 @@ export interface ChipAuthenticationOptions {
   domain: CurveName | DhGroupName;
   /** The suite for ChipAuthenticationInfo. Without one, DG14 holds only the public key. */
   oid?: string;
+  /** Of ChipAuthenticationInfo; 1 by default. The simulated chip runs version 1 regardless. */
+  version?: number;
   keyId?: number;
 }
 
@@ -57,6 +59,7 @@ export interface ActiveAuthenticationKey {
 export function createChipAuthenticationKey({
   domain,
   oid,
+  version = 1,
   keyId,
 }: ChipAuthenticationOptions): ChipAuthenticationKey {
   const label = 'chip authentication';
@@ -68,7 +71,8 @@ export function createChipAuthenticationKey({
   const securityInfos = [
     encodeSequence(encodeOid(keyOid), keyPair.subjectPublicKeyInfo, ...keyIdField),
   ];
-  if (oid) securityInfos.push(encodeSequence(encodeOid(oid), encodeInteger(1), ...keyIdField));
+  if (oid)
+    securityInfos.push(encodeSequence(encodeOid(oid), encodeInteger(version), ...keyIdField));
   return { privateKey: keyPair.privateKey, securityInfos };
 }
 

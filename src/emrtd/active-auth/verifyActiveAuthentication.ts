@@ -2,16 +2,16 @@ import type { HashName } from '../../crypto/hashes';
 import { verifyIso9796 } from '../../crypto/iso9796';
 import { parseDg15 } from '../lds/dg15';
 import { findActiveAuthenticationOid, parseDg14 } from '../lds/securityInfos';
-import { getSignatureScheme } from '../x509/signatureScheme';
+import { findSignatureScheme } from '../x509/signatureScheme';
 import { UnsupportedAlgorithmError } from '../x509/unsupportedAlgorithmError';
 import { verifySignature } from '../x509/verifySignature';
 
-/** The digests to try when DG14 declares none, most common first. */
+/** Most common first. */
 const ecdsaHashNames: readonly HashName[] = ['sha256', 'sha1', 'sha384', 'sha512', 'sha224'];
 
 export interface ActiveAuthenticationProof {
   dg15: Uint8Array;
-  /** Names the digest of an ECDSA signature. */
+  /** Names the ECDSA digest to try first. A signature under any other also proves the key. */
   dg14?: Uint8Array;
   challenge: Uint8Array;
   signature: Uint8Array;
@@ -34,9 +34,8 @@ function findVerifyingHashName(proof: ActiveAuthenticationProof): HashName | und
   if (key.kind !== 'ec') throw new UnsupportedAlgorithmError(`${key.kind} key in DG15`);
 
   const declaredOid = dg14 && findActiveAuthenticationOid(parseDg14(dg14));
-  const hashNames = declaredOid
-    ? [getSignatureScheme({ oid: declaredOid }).hashName]
-    : ecdsaHashNames;
+  const declaredName = declaredOid && findSignatureScheme(declaredOid)?.hashName;
+  const hashNames = declaredName ? [...new Set([declaredName, ...ecdsaHashNames])] : ecdsaHashNames;
   return hashNames.find((hashName) =>
     verifySignature(key, { name: 'ECDSA', hashName }, challenge, signature),
   );

@@ -48,7 +48,9 @@ function resolveGroup(key: PublicKey): Pick<StaticChipKey, 'group' | 'publicKey'
 
 /** Lists the keys of DG14 or EF.CardSecurity, leaving out those of an unsupported algorithm. */
 export function listStaticChipKeys(infos: readonly SecurityInfo[]): StaticChipKey[] {
-  const protocols = listChipAuthenticationInfos(infos);
+  const protocols = listChipAuthenticationInfos(infos).sort(
+    (left, right) => left.version - right.version,
+  );
   const keyInfos = listChipAuthenticationKeys(infos).slice(0, MAX_KEY_COUNT);
   return keyInfos.flatMap(({ subjectPublicKeyInfo, keyId }) => {
     const protocol =
@@ -62,4 +64,14 @@ export function listStaticChipKeys(infos: readonly SecurityInfo[]): StaticChipKe
       throw error;
     }
   });
+}
+
+/** Whether `infos` leave the reader no choice: one key, with one cipher under protocol version 1. */
+export function isChipAuthenticationUnambiguous(infos: readonly SecurityInfo[]): boolean {
+  const protocols = listChipAuthenticationInfos(infos);
+  return (
+    listChipAuthenticationKeys(infos).length === 1 &&
+    protocols.length === 1 &&
+    protocols[0].version === 1
+  );
 }

@@ -71,9 +71,32 @@ describe('Chip Authentication', () => {
   test('fails for a copy with another private key', async () => {
     expect(await judgeClone(cloneDocument(caDocument))).toBe('chip_authentication failed');
   });
+});
 
-  test('is incomplete, not failed, when the keys differ under an assumed cipher', async () => {
-    const document = cloneDocument(buildDocument({ chipAuthentication: { domain: 'P-256' } }));
+describe('session keys that differ', () => {
+  test.each([
+    ['names no cipher', { domain: 'P-256' }],
+    ['names version 2, which derives keys differently', { ...chipAuthentication, version: 2 }],
+  ])('give incomplete when DG14 %s', async (_, options) => {
+    const document = cloneDocument(buildDocument({ chipAuthentication: options }));
     expect(await judgeClone(document)).toBe('incomplete incomplete');
+  });
+
+  test('give incomplete when they are seen in only one session', async () => {
+    let commandCount = 0;
+    const profile = refuseCommands(
+      ({ ins }) => ins === instructions.manageSecurityEnvironment && commandCount++ === 0,
+      0x6f00,
+    );
+    expect(await judgeClone(cloneDocument(caDocument), { profile })).toBe('incomplete incomplete');
+  });
+
+  test('do not count against a chip that then passes Active Authentication', async () => {
+    const activeAuthentication = { kind: 'rsa', bitCount: 1024 };
+    const document = {
+      ...buildDocument({ chipAuthentication, activeAuthentication }),
+      chipAuthenticationPrivateKey: 2n,
+    };
+    expect(await judgeClone(document)).toBe('active_authentication passed');
   });
 });

@@ -12,7 +12,7 @@ import {
 import { ChipError } from '../iso7816/chipError';
 import { dataGroupNumbers, getDataGroupFile } from '../iso7816/chipFiles';
 import { selectElementaryFile } from '../iso7816/select';
-import { formatStatus, isSecureMessagingStatus } from '../iso7816/statusWords';
+import { formatStatus, statusWords } from '../iso7816/statusWords';
 import type { TransferSettings } from '../iso7816/transferSettings';
 import { findProtocolCipher } from '../secure-messaging/protocolCipher';
 import { InvalidMacError, type SecureChannel } from '../secure-messaging/secureChannel';
@@ -33,7 +33,7 @@ export interface ChipAuthenticationOptions {
 }
 
 /**
- * Chip Authentication (Doc 9303-11 §6.2). Returns whether the chip holds the private key, and throws
+ * Chip Authentication (Doc 9303-11 §6.2). Returns whether the chip derived the same keys, and throws
  * if it refuses the commands. On success `channel` continues under the new keys.
  */
 export async function performChipAuthentication(
@@ -53,14 +53,7 @@ export async function performChipAuthentication(
   const secret = await computeSharedSecret(group, privateKey, chipKey.publicKey);
   channel.session = deriveSecureSession(cipher, secret);
 
-  const hasSameKeys = await confirmSessionKeys(channel);
-  if (!hasSameKeys && !protocolOid) {
-    throw new ChipError(
-      'unsupported_document',
-      'DG14 names no cipher, and the chip does not use 3DES',
-    );
-  }
-  return hasSameKeys;
+  return confirmSessionKeys(channel);
 }
 
 function encodeKeyReference({ keyId }: StaticChipKey): Uint8Array[] {
@@ -99,7 +92,7 @@ async function confirmSessionKeys(channel: SecureChannel): Promise<boolean> {
   const { fileId } = getDataGroupFile(dataGroupNumbers.securityInfos);
   try {
     const { status } = await selectElementaryFile(channel, fileId);
-    if (channel.isOpen || isSecureMessagingStatus(status)) return channel.isOpen;
+    if (channel.isOpen || status === statusWords.secureMessagingIncorrect) return channel.isOpen;
     throw new ChipError(
       'secure_channel_error',
       `SELECT returned unprotected status ${formatStatus(status)}`,

@@ -3,7 +3,7 @@ import { parseIfWellFormed } from '../tlv/malformedDataError';
 
 /**
  * EF.CardAccess is unsigned, so every PACE suite that it offers must also be in the signed copy
- * (Doc 9303-11 §9.2.11). There is nothing to compare if `signedInfos` lists no PACE suite.
+ * (Doc 9303-11 §4.2). There is nothing to compare if `signedInfos` lists no PACE suite.
  */
 export function isCardAccessConsistent(
   cardAccess: Uint8Array,

@@ -1,7 +1,11 @@
 import { getModulusByteCount } from '../../crypto/rsa';
 import { NfcError } from '../../ports/nfc';
 import { verifyCamProof, type CamProof } from '../chip-auth/camProof';
-import { listStaticChipKeys, type StaticChipKey } from '../chip-auth/chipKeys';
+import {
+  isChipAuthenticationUnambiguous,
+  listStaticChipKeys,
+  type StaticChipKey,
+} from '../chip-auth/chipKeys';
 import { performChipAuthentication } from '../chip-auth/performChipAuthentication';
 import {
   ACTIVE_AUTH_CHALLENGE_LENGTH,
@@ -46,14 +50,17 @@ export async function checkForClone(
     if (error instanceof SessionEndedError || !isCausedByChip(error)) throw error;
     return INCOMPLETE;
   });
-  // Chip Authentication's proof is one MAC, so a transmission fault can look like a wrong proof.
-  const isInconclusive =
-    result.method === 'incomplete' ||
-    (result.method === 'chip_authentication' && !result.isProofValid);
-  if (!isInconclusive || state.firstCloneCheck) return result;
+  if (result.method !== 'incomplete' && !isWrongChipAuthentication(result)) return result;
+  // Chip Authentication's proof is one MAC, so it counts as wrong only if both sessions agree.
+  if (state.firstCloneCheck)
+    return isWrongChipAuthentication(state.firstCloneCheck) ? result : INCOMPLETE;
   state.firstCloneCheck = result;
   state.cardSecurity = new FileDownload(chipFiles.cardSecurity);
   throw new SessionEndedError();
+}
+
+function isWrongChipAuthentication(check: CloneCheck): boolean {
+  return check.method === 'chip_authentication' && !check.isProofValid;
 }
 
 /** Only the signed file list and DG14 decide what the chip must prove, since a copy controls the rest. */
@@ -61,18 +68,26 @@ async function runBestMethod(
   context: ReadContext,
   listedNumbers: ReadonlySet<number>,
 ): Promise<CloneCheck> {
-  const { options, camProof } = context;
+  const { options, state, camProof } = context;
   const infos = listedNumbers.has(dataGroupNumbers.securityInfos)
     ? parseDg14(await readDataGroup(context, dataGroupNumbers.securityInfos))
     : [];
   const hasActiveAuthKey = listedNumbers.has(dataGroupNumbers.activeAuthKey);
-  if (hasActiveAuthKey && options.activeAuthChallenge) return runActiveAuthentication(context);
+  // Some genuine chips fail Chip Authentication, so the repeat uses the other key if there is one.
+  if (hasActiveAuthKey && (options.activeAuthChallenge || state.firstCloneCheck))
+    return runActiveAuthentication(context);
 
   const keys = listStaticChipKeys(infos);
   if (camProof && (await verifyCamProof(camProof, keys))) {
     return { method: 'pace_cam', isProofValid: true };
   }
-  if (keys.length > 0) return runChipAuthentication(context, keys[0]);
+  if (keys.length > 0) {
+    const check = await runChipAuthentication(context, keys[0]);
+    // With another choice of key, cipher or version, the chip might have passed.
+    return isWrongChipAuthentication(check) && !isChipAuthenticationUnambiguous(infos)
+      ? INCOMPLETE
+      : check;
+  }
   if (hasActiveAuthKey) return runActiveAuthentication(context);
   // Without the signed mention, a copy could add CAM with another chip's EF.CardSecurity.
   if (listsCam(infos)) return camProof ? verifyCamWithCardSecurity(context, camProof) : INCOMPLETE;

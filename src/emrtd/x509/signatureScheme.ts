@@ -38,6 +38,11 @@ const schemesByOid: Partial<Record<string, SignatureScheme>> = {
   '0.4.0.127.0.7.1.1.4.1.5': { name: 'ECDSA', hashName: 'sha512' },
 };
 
+/** The scheme that `oid` names without parameters. */
+export function findSignatureScheme(oid: string): SignatureScheme | undefined {
+  return schemesByOid[oid];
+}
+
 /** A CMS signer may name only its key type; `signerHashName`, its digest, completes the scheme. */
 export function getSignatureScheme(
   { oid, parameters }: AlgorithmIdentifier,
@@ -47,7 +52,7 @@ export function getSignatureScheme(
   if (signerHashName && (oid === keyOids.rsa || oid === keyOids.ec)) {
     return { name: oid === keyOids.rsa ? 'RSASSA-PKCS1-v1_5' : 'ECDSA', hashName: signerHashName };
   }
-  const scheme = schemesByOid[oid];
+  const scheme = findSignatureScheme(oid);
   if (!scheme) throw new UnsupportedAlgorithmError(`signature algorithm ${oid}`);
   return scheme;
 }

@@ -8,7 +8,7 @@ export function useDateText(): (date: TypedDate) => string {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   return ({ year, month, day }) => {
-    if (!year) return t('chip.dates.yearUnknown');
+    if (!year) return t(month ? 'chip.dates.yearUnknown' : 'chip.dates.notStated');
     if (!month) return t('chip.dates.monthUnknown', { year });
     const date = new Date(year, month - 1, day || 1, 12);
     if (!day) return t('chip.dates.dayUnknown', { date: formatDate(date, 'monthAndYear') });

@@ -16,6 +16,7 @@ export const chip = {
     dayUnknown: '{{date}}, day unknown',
     monthUnknown: '{{year}}, month unknown',
     yearUnknown: 'Year unknown',
+    notStated: 'No date',
   },
   key: {
     title: 'Unlock the chip',

@@ -17,6 +17,7 @@ export const chip: typeof english = {
     dayUnknown: '{{date}}, día desconocido',
     monthUnknown: '{{year}}, mes desconocido',
     yearUnknown: 'Año desconocido',
+    notStated: 'Sin fecha',
   },
   key: {
     title: 'Desbloquea el chip',

@@ -102,6 +102,15 @@ describe('createScannedForm', () => {
     });
   });
 
+  it.each([
+    ['990101', '01 01 9999'],
+    ['<<<<<<', 'XX XX XXXX'],
+  ])('accepts %s, the expiry date of a permanent card', (expiryDate, text) => {
+    const key = { kind: 'mrz', documentNumber: 'D2314', birthDate: '440812', expiryDate };
+    const form = createScannedForm(key, 'national_id', today);
+    expect([form.expiryDate, parseKeyForm(form, today).key]).toEqual([text, key]);
+  });
+
   it('gives back the scanned key, whatever the form of its number', () => {
     const keyDates = fc
       .date({ min: new Date('2000-01-01'), max: new Date('2099-12-31'), noInvalidDate: true })

@@ -1,4 +1,9 @@
-import { resolveBirthDate, resolveExpiryDate, type CalendarDate } from '../document/mrzDates';
+import {
+  PERMANENT_EXPIRY_YEAR,
+  resolveBirthDate,
+  resolveExpiryDate,
+  type CalendarDate,
+} from '../document/mrzDates';
 import { splitDate, type DateParts } from './splitDate';
 
 export type DateRole = 'birth' | 'expiry';
@@ -20,8 +25,6 @@ type DateReading =
 
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2099;
-/** The expiry year of a permanent DNI. */
-const PERMANENT_YEAR = 9999;
 const LEAP_YEAR = 2000;
 
 function parsePart(part: string): number | undefined {
@@ -44,7 +47,7 @@ function getEarliestDate({ year = LEAP_YEAR, month, day }: TypedDate): CalendarD
   if ([year, month, day].some(Number.isNaN)) return undefined;
   const date = new Date(Date.UTC(year, (month || 1) - 1, day || 1));
   const hasOverflow = date.getUTCMonth() + 1 !== (month || 1) || date.getUTCDate() !== (day || 1);
-  const isPlausible = (year >= MIN_YEAR && year <= MAX_YEAR) || year === PERMANENT_YEAR;
+  const isPlausible = (year >= MIN_YEAR && year <= MAX_YEAR) || year === PERMANENT_EXPIRY_YEAR;
   return isPlausible && !hasOverflow ? date.toISOString().slice(0, 10) : undefined;
 }
 
@@ -56,7 +59,11 @@ function findProblem(
   const earliestDate = getEarliestDate(date);
   if (!earliestDate) return 'date_impossible';
   if (role === 'birth') return earliestDate > today ? 'birth_in_future' : undefined;
-  return date.year && date.month && date.day ? undefined : 'expiry_partial';
+  // Cards that never expire, such as some Moldovan ones, have fillers for the whole date.
+  const parts = [date.year, date.month, date.day];
+  return parts.every(Boolean) || parts.every((part) => part === undefined)
+    ? undefined
+    : 'expiry_partial';
 }
 
 function formatPart(part: number | undefined, length: number, filler: string): string {

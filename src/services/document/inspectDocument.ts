@@ -8,7 +8,7 @@ import { MalformedDataError, parseIfWellFormed } from '../../emrtd/tlv/malformed
 import type { TrustStore } from '../trust/trustStore';
 import { authenticateFiles, type AuthenticatedFiles } from './authenticateFiles';
 import type { DocumentKind, InspectedDocument } from './inspectedDocument';
-import { judgeCloneCheck, matchesSignedSecurityInfos } from './judgeChip';
+import { judgeCloneCheck } from './judgeCloneCheck';
 
 const BLANK_TD3_MRZ = '<'.repeat(88);
 
@@ -29,19 +29,17 @@ export async function inspectDocument(
   // The clone check may verify another signature.
   await yieldToEventLoop();
   const chipAuthenticity = await judgeCloneCheck(chipRead, files);
-  const areHashesValid =
-    files.alteredDataGroups.length === 0 && matchesSignedSecurityInfos(chipRead);
   return {
     chipRead,
     mrz,
     additionalDetails: readAdditionalDetails(chipRead, files),
     kind: getDocumentKind(mrz),
     issuingCountry: files.issuingCountry,
-    passiveAuth: areHashesValid && chipAuthenticity !== 'failed' ? files.passiveAuth : 'tampered',
+    passiveAuth: chipAuthenticity === 'failed' ? 'tampered' : files.passiveAuth,
     checks: {
       isSignatureValid: files.isSignatureValid,
       isIssuerTrusted: files.isIssuerTrusted,
-      areHashesValid,
+      areHashesValid: files.alteredDataGroups.length === 0,
     },
     chipAuthenticity,
   };
@@ -53,8 +51,8 @@ function readAdditionalDetails(chipRead: ChipRead, files: AuthenticatedFiles): A
   return parseIfWellFormed(() => parseDg11(dg11)) ?? {};
 }
 
-/** Residence permits and crew certificates have other second letters, such as IR and AC. */
+/** Doc 9303-5 leaves a card's second letter to its issuer: IP is a passport card, IR a residence permit. */
 function getDocumentKind({ documentCode }: MrzFields): DocumentKind {
   if (/^I?P/.test(documentCode)) return 'passport';
-  return /^(I|ID|C|CA|CI)$/.test(documentCode) ? 'national_id' : 'other';
+  return ['I', 'ID', 'C'].includes(documentCode) ? 'national_id' : 'other';
 }

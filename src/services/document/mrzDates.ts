@@ -2,8 +2,8 @@ import type { MrzFields } from '../../emrtd/lds/mrzFields';
 
 /** No document is issued for longer, so a later expiry year belongs to the last century. */
 const MAX_VALIDITY_YEAR_COUNT = 50;
-/** Cards without an expiry, such as the permanent DNI, print the year 9999. */
-const PERMANENT_EXPIRY_YEAR = 2099;
+/** A permanent DNI prints this expiry year, and its machine-readable zone has the last two digits. */
+export const PERMANENT_EXPIRY_YEAR = 9999;
 
 /** A date without a time zone, as `YYYY-MM-DD`. Such strings sort in date order. */
 export type CalendarDate = string;
@@ -47,9 +47,10 @@ export function resolveExpiryDate(mrzDate: string, today: CalendarDate): Calenda
   const [shortYear, month, day] = splitMrzDate(mrzDate);
   if (shortYear === undefined || month === undefined || day === undefined) return undefined;
 
+  if (shortYear === PERMANENT_EXPIRY_YEAR % 100)
+    return createDate(PERMANENT_EXPIRY_YEAR, month, day);
   const year = 2000 + shortYear;
-  const isLastCentury =
-    year !== PERMANENT_EXPIRY_YEAR && year > Number(today.slice(0, 4)) + MAX_VALIDITY_YEAR_COUNT;
+  const isLastCentury = year > Number(today.slice(0, 4)) + MAX_VALIDITY_YEAR_COUNT;
   return createDate(isLastCentury ? year - 100 : year, month, day);
 }
 

@@ -6,11 +6,7 @@ import { getSignerCertificate } from '../../emrtd/cms/signedData';
 import { verifySignedData } from '../../emrtd/cms/verifySignedData';
 import { dataGroupNumbers } from '../../emrtd/iso7816/chipFiles';
 import { parseCardSecurity } from '../../emrtd/lds/cardSecurity';
-import {
-  listChipAuthenticationKeys,
-  parseDg14,
-  type SecurityInfo,
-} from '../../emrtd/lds/securityInfos';
+import { listChipAuthenticationKeys, parseDg14 } from '../../emrtd/lds/securityInfos';
 import { isCardAccessConsistent } from '../../emrtd/passive-auth/cardAccessConsistency';
 import { isTrustedDocumentSigner } from '../../emrtd/passive-auth/trustAnchor';
 import type { AuthenticatedFiles } from './authenticateFiles';
@@ -30,7 +26,9 @@ export async function judgeCloneCheck(
   const dg15 = dataGroups.get(dataGroupNumbers.activeAuthKey);
   switch (cloneCheck.method) {
     case 'none':
-      return listsCloneCheck(files, dg14) ? 'incomplete' : 'not_supported';
+      return listsCloneCheck(files, dg14) || hasUnsignedPaceSuite(chipRead, dg14)
+        ? 'incomplete'
+        : 'not_supported';
     case 'incomplete':
       return 'incomplete';
     case 'active_authentication':
@@ -39,29 +37,17 @@ export async function judgeCloneCheck(
         ? 'passed'
         : 'failed';
     case 'chip_authentication':
-    case 'pace_cam': {
+    case 'pace_cam':
       if (!cloneCheck.isProofValid) return 'failed';
-      const cardSecurity = getCardSecurity(chipRead);
-      if (cardSecurity) return judgeCardSecurity(cardSecurity, files);
+      if (cloneCheck.method === 'pace_cam' && cloneCheck.cardSecurity)
+        return judgeCardSecurity(cloneCheck.cardSecurity, files);
       return dg14 ? 'passed' : 'incomplete';
-    }
   }
 }
 
-/** Whether the unsigned EF.CardAccess agrees with DG14 and EF.CardSecurity, where those were read. */
-export function matchesSignedSecurityInfos(chipRead: ChipRead): boolean {
-  const { cardAccess, dataGroups } = chipRead;
-  const dg14 = dataGroups.get(dataGroupNumbers.securityInfos);
-  const cardSecurity = getCardSecurity(chipRead);
-  const signedInfos: SecurityInfo[] = [
-    ...(dg14 ? parseDg14(dg14) : []),
-    ...(cardSecurity ? parseCardSecurity(cardSecurity).securityInfos : []),
-  ];
-  return !cardAccess || isCardAccessConsistent(cardAccess, signedInfos);
-}
-
-function getCardSecurity({ cloneCheck }: ChipRead): Uint8Array | undefined {
-  return cloneCheck.method === 'pace_cam' ? cloneCheck.cardSecurity : undefined;
+/** A mismatch alters no signed byte and can be the issuer's mistake, so it is never `failed`. */
+function hasUnsignedPaceSuite({ cardAccess }: ChipRead, dg14: Uint8Array | undefined): boolean {
+  return !!cardAccess && !!dg14 && !isCardAccessConsistent(cardAccess, parseDg14(dg14));
 }
 
 /** A copy can hide DG14 or DG15, but it cannot take them out of the signed file list. */
