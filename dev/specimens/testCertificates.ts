@@ -10,6 +10,10 @@ import { createEcKeyPair, encodeBitString } from './testKeys';
 const COMMON_NAME_OID = '2.5.4.3';
 const ECDSA_WITH_SHA256_OID = '1.2.840.10045.4.3.2';
 const X509_V3 = 2;
+/** BIT STRING contents (Doc 9303-12 §7.1.1): keyCertSign with cRLSign, and digitalSignature. */
+const keyUsages = { authority: Uint8Array.of(1, 0x06), signer: Uint8Array.of(7, 0x80) };
+const criticalOids: string[] = [certificateOids.keyUsage, certificateOids.basicConstraints];
+const ENCODED_TRUE = encodeTlv(asn1Tags.boolean, Uint8Array.of(0xff));
 const SERIAL_NUMBER_BYTE_COUNT = 8;
 const VALIDITY = ['240101000000Z', '491231235959Z'];
 
@@ -98,17 +102,25 @@ function encodeExtensions(
       certificateOids.authorityKeyId,
       encodeSequence(encodeTlv(certificateTags.keyIdentifier, getKeyId(issuerKey))),
     ],
+    [
+      certificateOids.keyUsage,
+      encodeTlv(asn1Tags.bitString, keyUsages[issuer ? 'signer' : 'authority']),
+    ],
   ]);
   if (!issuer) {
-    const isAuthority = encodeTlv(asn1Tags.boolean, Uint8Array.of(0xff));
-    valuesByOid.set(certificateOids.basicConstraints, encodeSequence(isAuthority));
+    const maxPathLength = encodeInteger(0);
+    valuesByOid.set(certificateOids.basicConstraints, encodeSequence(ENCODED_TRUE, maxPathLength));
   }
   if (extendedKeyUsage) {
     valuesByOid.set(certificateOids.extendedKeyUsage, encodeSequence(encodeOid(extendedKeyUsage)));
   }
   return encodeSequence(
     ...[...valuesByOid].map(([oid, value]) =>
-      encodeSequence(encodeOid(oid), encodeTlv(asn1Tags.octetString, value)),
+      encodeSequence(
+        encodeOid(oid),
+        ...(criticalOids.includes(oid) ? [ENCODED_TRUE] : []),
+        encodeTlv(asn1Tags.octetString, value),
+      ),
     ),
   );
 }
