@@ -30,6 +30,18 @@ describe('name_match', () => {
     ['OCONNOR<<MARY<JANE', 'Mary‑Jane O’Connor'],
     ['ST<JOHN<<MARCELLI', 'Marcel·lí St. John'],
     ['SHCHERBAKOVA<<IULIIA', 'Юлия Щербакова'],
+    ['DJOKOVIC<<NOVAK', 'Novak Đoković'],
+    ['DJORDJEVIC<<MILOS', 'Милош Ђорђевић'],
+    ['VALKOV<<DIMITAR', 'Димитър Вълков'],
+    ['ZGHURSKYI<<YURII', 'Юрій Згурський'],
+    ['LUKIANENKO<<YEVHEN', 'Євген Лук’яненко'],
+    ['MAMMADOV<<ALI', 'Əli Məmmədov'],
+    ['GANIEV<<ALI', 'Али Ғаниев'],
+    ['VAN<DIJK<<IJSBRAND', 'Ĳsbrand van Dĳk'],
+    ['STEFANESCU<<IONUT', 'Ionuț Ștefănescu'],
+    ['DANGELO<<LUCA', 'Ｌｕｃａ　Ｄ＇Ａｎｇｅｌｏ'],
+    ['KUMAR<AL<RAJU', 'Kumar A/L Raju'],
+    ['RUIZ<GARCIA<<ANA', 'RUIZ<GARCIA<<ANA'],
     ['SUKARTI', 'Sukarti'],
     ['<<SITI<AMINAH', 'Siti Aminah'],
   ])('%s is %s', (name, param) => {
@@ -47,6 +59,7 @@ describe('name_match', () => {
     ['RUIZ<<ANA', '王 Ana Ruiz'],
     ['RUIZ<<ANA', 'Ana Ruiz 2'],
     ['RUIZ<<ANA', '., -'],
+    ['FERNANDEZ<RODRIGUEZ<<FRANCISCO<JAVIER', 'Ь'],
     ['MUELLER<<JOERG', 'Jorg Muller'],
   ])('%s is not %s', (name, param) => {
     expect(evaluateName(name, param)).toBe(false);
@@ -81,8 +94,18 @@ describe('name_match', () => {
       expect(evaluateName(name, 'Francisco José Fernández Rodríguez', fullName)).toBe(false);
     });
 
-    test('a DG11 name in another script leaves the decision to the field', () => {
-      expect(evaluateName(name, 'Francisco Javier Fernández Rodríguez', '王<<小明')).toBe(true);
+    test.each([
+      ['is in another script', '王<<小明'],
+      ['has only the surname', 'FERNÁNDEZ<RODRÍGUEZ'],
+      ['does not mark where the surname ends', 'FERNÁNDEZ RODRÍGUEZ FRANCISCO JAVIER'],
+    ])('a DG11 name that %s leaves the decision to the field', (_name, dg11Name) => {
+      expect(evaluateName(name, 'Francisco Javier Fernández Rodríguez', dg11Name)).toBe(true);
+    });
+
+    test('a Cyrillic DG11 name does not refute the national spelling in the field', () => {
+      const field = 'HRYHORASHCHENKO<<OLEKSANDRA<HALYNA';
+      const dg11Name = 'ГРИГОРАЩЕНКО<<ОЛЕКСАНДРА<ГАЛИНА';
+      expect(evaluateName(field, 'Oleksandra Halyna Hryhorashchenko', dg11Name)).toBe(true);
     });
   });
 

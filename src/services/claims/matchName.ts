@@ -10,12 +10,19 @@ const WORD_SEPARATOR = ' ';
 /** Stands between the surname and the given names. It is white space, so no word contains it. */
 const PART_SEPARATOR = '\n';
 
-/** Apostrophes, full stops, the Catalan middle dot and invisible characters. */
-const IGNORED_CHARACTERS = /['`´ʹʻʼ‘’′.·\u00ad\u200b-\u200f\u2060]/g;
-const WORD_BOUNDARY = /[\s,\u2010-\u2015\u2212-]+/;
+/** The punctuation that Doc 9303-3 section 4.6 omits, and invisible characters. */
+const IGNORED_CHARACTERS = /['`´ʹʻʼ‘’′.·/()"“”\u00ad\u200b-\u200f\u2060]/g;
+const WORD_BOUNDARY = /[\s,<\u2010-\u2015\u2212-]+/;
+const LATIN_TEXT = /^[ -\u036f\u1e00-\u1eff\u2010-\u2019]*$/;
+
+function removeIgnoredCharacters(text: string): string {
+  return text.replace(IGNORED_CHARACTERS, '');
+}
 
 function splitWords(name: string): Unit[][] {
-  const text = name.replace(IGNORED_CHARACTERS, '').normalize('NFKC').toUpperCase().normalize();
+  // NFKC turns `´` into a space, and a full-width apostrophe into an ignored one.
+  const folded = removeIgnoredCharacters(removeIgnoredCharacters(name).normalize('NFKC'));
+  const text = folded.toUpperCase().normalize();
   const words = text.split(WORD_BOUNDARY).filter((word) => word !== '');
   return words.map((word) => Array.from(word, listSpellings));
 }
@@ -59,29 +66,31 @@ function hasReading(words: Unit[][], chipName: string, isTruncated: boolean): bo
   return false;
 }
 
-function joinParts(parts: string[]): string {
-  return parts.filter((part) => part !== '').join(PART_SEPARATOR);
+/** The units of DG11's name, with the surname first. */
+function splitFullName(fullName: string): Unit[] {
+  const { surname, givenNames } = splitName(fullName);
+  const [head, tail] = [surname, givenNames].map((part) => joinWords(splitWords(part)));
+  return head.length > 0 && tail.length > 0
+    ? [...head, [PART_SEPARATOR], ...tail]
+    : [...head, ...tail];
 }
 
 /** DG11 may keep national characters: returns it transliterated, and with its accents removed. */
-function spellFullName(fullName: string): string[] {
-  const { surname, givenNames } = splitName(fullName);
-  const parts = [surname, givenNames].map((part) => joinWords(splitWords(part)));
-  return [0, -1].map((index) =>
-    joinParts(parts.map((units) => units.map((spellings) => spellings.at(index)).join(''))),
-  );
+function spellFullName(units: Unit[]): string[] {
+  return [0, -1].map((index) => units.map((spellings) => spellings.at(index)).join(''));
 }
 
 /** `fullName` is DG11's, and is used only when the name field of `mrz` is full. */
-export function matchName(requestedName: string, mrz: MrzFields, fullName?: string): boolean {
+export function matchName(requestedName: string, mrz: MrzFields, fullName = ''): boolean {
   const words = splitWords(requestedName);
-  const mrzName = joinParts([mrz.surname, mrz.givenNames]);
+  const mrzName = [mrz.surname, mrz.givenNames].filter(Boolean).join(PART_SEPARATOR);
   if (words.length === 0 || mrzName === '') return false;
   if (!isNameFieldFull(mrz)) return hasReading(words, mrzName, false);
 
-  const fullNames = fullName ? spellFullName(fullName) : [];
+  const fullNameUnits = splitFullName(fullName);
+  const fullNames = spellFullName(fullNameUnits).filter(Boolean);
   if (fullNames.some((name) => hasReading(words, name, false))) return true;
-  // A DG11 name in a script with no transliteration cannot refute a name typed in Latin letters.
-  const isFullNameDecisive = fullNames.some((name) => /^[A-Z\s]+$/.test(name));
+  // Only a DG11 name that continues the field, in the same script, can refute a match with it.
+  const isFullNameDecisive = LATIN_TEXT.test(fullName) && canSpell(fullNameUnits, mrzName, true);
   return !isFullNameDecisive && hasReading(words, mrzName, true);
 }

@@ -14,6 +14,14 @@ function parseUrl(text: string): URL {
   }
 }
 
+function encodeHostname({ hostname }: URL): string {
+  try {
+    return toASCII(hostname.normalize('NFKC').toLowerCase());
+  } catch {
+    throw new LinkRejectionError('invalid_callback');
+  }
+}
+
 /**
  * Expo's `URL` leaves an international host in Unicode and writes an IP address in `origin` as a
  * number. So the host is encoded here, and the URL is rebuilt from the host that the holder sees.
@@ -27,7 +35,7 @@ export function parseCallbackUrl(
   if (url.protocol !== 'https:') throw new LinkRejectionError('insecure_callback');
   if (url.username || url.password) throw new LinkRejectionError('callback_credentials');
 
-  const hostname = toASCII(url.hostname.normalize('NFKC').toLowerCase());
+  const hostname = encodeHostname(url);
   if (!ASCII_HOSTNAME.test(hostname)) throw new LinkRejectionError('invalid_callback');
 
   const callbackHost = url.port ? `${hostname}:${url.port}` : hostname;

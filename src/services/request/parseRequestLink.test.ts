@@ -30,6 +30,10 @@ function editLink(changes) {
   return `sigilo://verify?${pairs.map((pair) => pair.join('=')).join('&')}`;
 }
 
+function moveNonceLast(nonce) {
+  return `${editLink({ nonce: undefined })}&nonce=${nonce}`;
+}
+
 function encodeClaims(...claims) {
   return encodeURIComponent(JSON.stringify(claims));
 }
@@ -52,6 +56,13 @@ test.each([
   ['with a copied full stop', `${link}.`],
   ['in angle brackets', `<${link}>`],
   ['in Markdown', `[Verify](${link})`],
+  ['in square brackets', `[${link}]`],
+  ['in an HTML anchor', `<a href="${link}">Verify</a>`],
+  ['with a chat label', `<${link}|Verify>`],
+  ['followed by an emoji', `${link}👍`],
+  ['followed by an ideographic full stop', `请验证：${link}。谢谢`],
+  ['between direction marks', `\u2068${link}\u2069`],
+  ['that ends in its nonce and a direction mark', `${moveNonceLast(parameters.nonce)}\u200e`],
   ['in quotes', `“${link}”`],
   ['copied from HTML source', link.replaceAll('&', '&amp;')],
   ['wrapped by a mail client', link.replace('%3A%2F%2F', '%3A\r\n%2F%2F')],
@@ -90,8 +101,12 @@ test('needsSelfie adds one holder claim', () => {
 });
 
 test('a nonce that ends the link keeps its last punctuation', () => {
-  const text = `${editLink({ nonce: undefined })}&nonce=0123456789abcdef!`;
-  expect(parseRequestLink(text).nonce).toBe('0123456789abcdef!');
+  expect(parseRequestLink(moveNonceLast('0123456789abcdef!')).nonce).toBe('0123456789abcdef!');
+});
+
+test('an unescaped base64 nonce keeps its plus signs', () => {
+  const nonce = 'q83v+Ej0/1Rk+mJ3aA9xZw==';
+  expect(parseRequestLink(editLink({ nonce })).nonce).toBe(nonce);
 });
 
 test.each([
@@ -155,6 +170,13 @@ describe.each([
       callbackHost,
       callbackUrl: `https://${callbackHost}${path}`,
     });
+  });
+
+  test('a host that is too long to encode is rejected', () => {
+    const callbackUrl = `https://${'a'.repeat(2000)}\u{10fffd}/`;
+    expect(findRejection(buildRequestLink({ ...parameters, callbackUrl }))).toBe(
+      'invalid_callback',
+    );
   });
 
   test('a host that normalises to a path is rejected', () => {

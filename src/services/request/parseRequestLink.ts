@@ -40,3 +40,13 @@ export function parseRequestLink(text: string): VerificationRequest {
     ),
   };
 }
+
+/** Whether the link in `text` gives `request`, however either link was encoded or passed on. */
+export function isLinkOfRequest(text: string, request: VerificationRequest): boolean {
+  try {
+    return JSON.stringify(parseRequestLink(text)) === JSON.stringify(request);
+  } catch (error) {
+    if (error instanceof LinkRejectionError) return false;
+    throw error;
+  }
+}

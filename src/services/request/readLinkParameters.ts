@@ -14,6 +14,10 @@ const KNOWN_PARAMETER = new RegExp(
 );
 /** These values never end in punctuation, whereas a nonce or a name may. */
 const TYPED_LAST_PARAMETER = /[&;](?:expiresAt|claims|needsSelfie)=[^&]*$/;
+/** A date or a boolean ends at the first character that it cannot contain. */
+const TEXT_AFTER_SCALAR = /([&;](?:expiresAt|needsSelfie)=[\w%:+. -]*)[^&]*$/;
+/** Zero-width and direction marks, which messaging apps put around copied text. */
+const INVISIBLE_MARKS = '\u200b\u200e\u200f\u202c\u2060\u2069';
 /** Sentence punctuation, brackets, quotes and markup that follow a link in a message. */
 const TRAILING_PUNCTUATION = '.,;:!?)>"\'»”’*`';
 
@@ -21,9 +25,9 @@ export function containsRequestLink(text: string): boolean {
   return LINK_PREFIX.test(text);
 }
 
-function trimTrailingPunctuation(text: string): string {
+function trimEndCharacters(text: string, characters: string): string {
   let length = text.length;
-  while (length > 0 && TRAILING_PUNCTUATION.includes(text[length - 1])) length -= 1;
+  while (length > 0 && characters.includes(text[length - 1])) length -= 1;
   return text.slice(0, length);
 }
 
@@ -51,13 +55,17 @@ function extractQuery(text: string): string {
     .slice(prefix[0].length)
     .replace(/[\r\n]\s*/g, '')
     .split('#', 1);
-  const isInMessage = link !== text.trim();
-  return isInMessage || TYPED_LAST_PARAMETER.test(query) ? trimTrailingPunctuation(query) : query;
+  const hasPunctuation = link !== text.trim() || TYPED_LAST_PARAMETER.test(query);
+  return trimEndCharacters(
+    query.replace(TEXT_AFTER_SCALAR, '$1'),
+    hasPunctuation ? INVISIBLE_MARKS + TRAILING_PUNCTUATION : INVISIBLE_MARKS,
+  );
 }
 
-function decodeValue(value: string): string {
+function decodeValue(name: keyof LinkParameters, value: string): string {
   try {
-    return decodeURIComponent(value.replaceAll('+', ' '));
+    // In a nonce, `+` is an unescaped base64 digit rather than a space.
+    return decodeURIComponent(name === 'nonce' ? value : value.replaceAll('+', ' '));
   } catch {
     throw new LinkRejectionError('malformed_encoding');
   }
@@ -74,7 +82,7 @@ export function readLinkParameters(text: string): ParameterTexts {
     const [name] = pair.split('=', 1);
     if (!isParameterName(name)) continue;
     if (name in parameters) throw new LinkRejectionError('repeated_parameter');
-    parameters[name] = decodeValue(pair.slice(name.length + 1));
+    parameters[name] = decodeValue(name, pair.slice(name.length + 1));
   }
   return parameters;
 }
