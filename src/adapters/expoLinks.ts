@@ -1,18 +1,23 @@
-import { addEventListener, getInitialURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 
 import type { Links } from '../ports/links';
 
+/**
+ * expo-linking keeps the latest link until it is cleared. Android can destroy the activity and keep
+ * the process, so one process can be launched by several links, none of which is a `url` event.
+ */
 export function createExpoLinks(): Links {
-  let hasTakenInitialLink = false;
   return {
     async takeInitialLink() {
-      // The system reports the same launch URL for as long as the process lives.
-      if (hasTakenInitialLink) return null;
-      hasTakenInitialLink = true;
-      return getInitialURL().catch(() => null);
+      const link = getLinkingURL();
+      clearInitialURL();
+      return link;
     },
     subscribe(listener) {
-      const subscription = addEventListener('url', ({ url }) => listener(url));
+      const subscription = addEventListener('url', ({ url }) => {
+        clearInitialURL();
+        listener(url);
+      });
       return () => subscription.remove();
     },
   };

@@ -1,5 +1,5 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { use, useEffect, useState, type ReactElement } from 'react';
+import { use, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../components/common/ConfirmDialog';
@@ -7,26 +7,26 @@ import { useStores, useVerifyStore } from '../hooks/useStores';
 import { useExpiryCheck } from '../hooks/verify/useExpiryCheck';
 import { useIncomingLinks } from '../hooks/verify/useIncomingLinks';
 import { useVerifyNavigation } from '../hooks/verify/useVerifyNavigation';
-import { isActiveFlow, isLinkOfFlow } from '../store/verify/verifyFlow';
+import { isLinkOfRequest } from '../services/request/parseRequestLink';
+import { isActiveFlow } from '../store/verify/verifyFlow';
 import { getOpenFlows } from './flows';
 
-/** Opens the request links that the system delivers, and runs the verify flow's background work. */
+/** Opens the request links that the system delivers, and keeps the stack on the verify flow's step. */
 export function IncomingLinkHandler(): ReactElement {
   const { t } = useTranslation();
   const { verify } = useStores();
   const container = use(NavigationContainerRefContext);
   const openLink = useVerifyStore((state) => state.openLink);
-  const startDeliveryQueue = useVerifyStore((state) => state.startDeliveryQueue);
   const [pendingLink, setPendingLink] = useState<string>();
 
   useVerifyNavigation();
   useExpiryCheck();
-  useEffect(startDeliveryQueue, [startDeliveryQueue]);
 
   useIncomingLinks((link) => {
     const { flow } = verify.getState();
+    // The link of the flow in progress only brings the app forward.
+    if (isActiveFlow(flow) && isLinkOfRequest(link, flow.session.request)) return;
     const openFlows = getOpenFlows(container?.getRootState());
-    if (openFlows.includes('verify') && isLinkOfFlow(link, flow)) return;
     const wouldLoseWork = openFlows.some((name) => name !== 'verify' || isActiveFlow(flow));
     if (wouldLoseWork) setPendingLink(link);
     else void openLink(link);

@@ -1,7 +1,7 @@
 import type { Unsubscribe } from './subscription';
 
 export interface Links {
-  /** Resolves to the link that launched the app, if any, and to `null` on later calls. */
+  /** Resolves to a link that arrived with no subscriber, as at launch. Each link is given once. */
   takeInitialLink(): Promise<string | null>;
   subscribe(listener: (link: string) => void): Unsubscribe;
 }

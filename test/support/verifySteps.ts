@@ -4,8 +4,20 @@ import { createSampleLink, type SampleRequest } from '../../dev/specimens/sample
 import { readIdCard } from './chipSteps';
 import { pressButton, pressControl, type RenderedApp } from './renderApp';
 
+const appsWithRequests = new Set<RenderedApp>();
+
+// A delivery outlives the rendered tree, and its timers would keep Jest running. Clearing cancels it.
+afterEach(async () => {
+  for (const app of appsWithRequests) {
+    app.log.scenario.setState({ areWritesFailing: false });
+    await act(() => app.services.validationLog.clearLog());
+  }
+  appsWithRequests.clear();
+});
+
 /** Taps `link` in another app. */
 export async function openLink(app: RenderedApp, link: string) {
+  appsWithRequests.add(app);
   await act(async () => app.verify.emitLink(link));
 }
 

@@ -116,7 +116,7 @@ test('replacing a request on Consent logs it as refused and posts nothing', asyn
 
 test('the link of the flow in progress, and a link that is no request, change nothing', async () => {
   const app = await renderApp();
-  await openLink(app, await openRequest(app));
+  await openLink(app, `${await openRequest(app)}&utm_source=sms`);
   await openLink(app, 'sigilo://');
   await findHeading('Hotel Mirador');
   expect(screen.queryByText('Open the new request?')).toBeNull();

@@ -60,6 +60,20 @@ test.each([
   expect(screen.queryByText('Review and send', { includeHiddenElements: true })).toBeNull();
 });
 
+test('a queued answer is posted after its screens are gone, as after a crash', async () => {
+  const app = await renderApp({
+    prepare: ({ verify }) => verify.scenario.setState({ isOnline: false }),
+  });
+  await reachConsent(app);
+  await sendAnswer();
+  await findHeading('Send when online');
+  screen.unmount();
+
+  await setScenario(app.verify, { isOnline: true });
+  expect(getPostedAnswers(app)).toHaveLength(1);
+  expect(await listRows(app)).toMatchObject([{ status: 'completed' }]);
+});
+
 test('an answer that was queued when the app was killed is failed at the next launch', async () => {
   const app = await renderApp({
     prepare: ({ verify }) => verify.scenario.setState({ isOnline: false }),

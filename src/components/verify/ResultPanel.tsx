@@ -39,7 +39,9 @@ export function ResultPanel({ flow }: { flow: FinishedFlow }): ReactElement {
       })}
     >
       {isInProgress(name) && <Notice tone="primary" message={t('verify.result.keepOpen')} />}
-      {flow.hasLogFailed && <Notice tone="danger" message={t('verify.result.logFailed')} />}
+      {flow.hasLogFailed && name !== 'not_sent' && (
+        <Notice tone="danger" message={t('verify.result.logFailed')} />
+      )}
       {flow.row && <LocatorCard locator={flow.row.locator} hint={t('verify.result.locatorHint')} />}
     </MessagePanel>
   );

@@ -12,7 +12,6 @@ export const resultViews = {
   unreachable: { icon: 'server-network-off', tone: 'danger' },
   not_sent: { icon: 'database-alert-outline', tone: 'danger' },
   delivery_unknown: { icon: 'help-circle-outline', tone: 'warning' },
-  cancelled: { icon: 'cancel', tone: 'neutral' },
   expired: { icon: 'clock-alert-outline', tone: 'warning' },
   expired_after_post: { icon: 'clock-alert-outline', tone: 'warning' },
   declined: { icon: 'hand-back-left-outline', tone: 'primary' },

@@ -258,10 +258,6 @@ export const verify = {
       title: 'The answer may not have arrived',
       body: 'Sending stopped before {{business}} confirmed it. Ask them, quoting your locator.',
     },
-    cancelled: {
-      title: 'Sending was stopped',
-      body: 'Its entry was deleted, so Sigilo will not try again.',
-    },
     expired: {
       title: 'This request has expired',
       body: 'Nothing was sent. Ask {{business}} for a new link.',

@@ -266,10 +266,6 @@ export const verify: typeof english = {
       title: 'Puede que la respuesta no haya llegado',
       body: 'El envío se detuvo antes de que {{business}} lo confirmara. Pregúntales indicando tu localizador.',
     },
-    cancelled: {
-      title: 'Envío detenido',
-      body: 'Se eliminó su registro, así que Sigilo no volverá a intentarlo.',
-    },
     expired: {
       title: 'Esta solicitud ha caducado',
       body: 'No se ha enviado nada. Pide a {{business}} un enlace nuevo.',

@@ -51,11 +51,14 @@ function getFinalOutcome(outcome: CallbackOutcome): DeliveryOutcome | undefined 
   return outcome.status >= 200 ? { status: 'completed' } : undefined;
 }
 
-/** Posts `body` until the callback decides, the retries run out or the request expires. */
+/**
+ * Posts `body` until the callback decides, the retries run out or the request expires. Resolves to
+ * `undefined` when `signal` aborts first.
+ */
 export async function deliverAnswer(
   { callbackClient, clock, network }: DeliveryPorts,
   { request, body, signal, recordProgress }: DeliveryOptions,
-): Promise<DeliveryOutcome> {
+): Promise<DeliveryOutcome | undefined> {
   let retryNumber = 0;
   let wasPosted = false;
 
@@ -88,5 +91,5 @@ export async function deliverAnswer(
     await recordProgress({ status: 'retrying', retryNumber });
     await waitForDelay(delayMs, signal);
   }
-  return { status: 'cancelled' };
+  return undefined;
 }

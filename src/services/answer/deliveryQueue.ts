@@ -1,6 +1,5 @@
 import { deliveryLimits } from '../../config/limits';
 import type { Services } from '../../ports/services';
-import type { Unsubscribe } from '../../ports/subscription';
 import { getRequestKey, type VerificationRequest } from '../request/verificationRequest';
 import type { LogChange } from '../validations/validationLog';
 import type { Answer } from './answerPayload';
@@ -13,19 +12,20 @@ export interface Delivery {
   answer: Answer;
   /** The request's row. An approved answer updates it; a refusal leaves it `refused`. */
   validationId: string;
+  /** Not called again once the delivery is cancelled. */
   onStateChange: (state: DeliveryState) => void;
+  /** Called when the outcome could not be written to the row. */
+  onLogFailure?: () => void;
 }
 
 export type EnqueueFailure = 'queue_full' | 'log_unavailable';
 
-/** Holds answers in memory only, until they are delivered or can no longer be. */
+/** Holds answers in memory only, until they are delivered, can no longer be or lose their row. */
 export interface DeliveryQueue {
   /** Resolves once the row is `pending` and delivery has begun, or to why nothing will be posted. */
   enqueue(delivery: Delivery): Promise<EnqueueFailure | undefined>;
   /** Fails the `pending` rows of an earlier run of the app. Does nothing if the log is unavailable. */
   failInterruptedRows(): Promise<void>;
-  /** Cancels a delivery when its row is deleted. Unsubscribing cancels every delivery. */
-  watchLog(): Unsubscribe;
 }
 
 interface Job {
@@ -44,7 +44,7 @@ export function createDeliveryQueue(
   }
 
   async function enqueue(delivery: Delivery): Promise<EnqueueFailure | undefined> {
-    const { request, answer, validationId, onStateChange } = delivery;
+    const { request, answer, validationId, onStateChange, onLogFailure } = delivery;
     const requestKey = getRequestKey(request);
     // A refusal that is still queued must not use up the nonce of the answer that replaces it.
     const previousJob = jobsByRequest.get(requestKey);
@@ -70,16 +70,18 @@ export function createDeliveryQueue(
         return recorder.recordProgress(progress);
       },
     }).then(async (outcome) => {
-      await recorder.recordOutcome(outcome);
+      const isRecorded = !outcome || (await recorder.recordOutcome(outcome));
       removeJob(requestKey, job);
-      onStateChange(outcome);
+      if (outcome) onStateChange(outcome);
+      if (!isRecorded) onLogFailure?.();
     });
     return undefined;
   }
 
   async function failInterruptedRows(): Promise<void> {
+    const pendingRows = await validationLog.listPending();
     const activeIds = new Set([...jobsByRequest.values()].map((job) => job.validationId));
-    for (const row of await validationLog.listPending()) {
+    for (const row of pendingRows) {
       if (activeIds.has(row.id)) continue;
       await validationLog.updateValidation(row.id, getInterruptedChanges(row));
     }
@@ -92,17 +94,6 @@ export function createDeliveryQueue(
     }
   }
 
-  function watchLog(): Unsubscribe {
-    const unsubscribe = validationLog.subscribe(cancelJobs);
-    return () => {
-      unsubscribe();
-      for (const { controller } of jobsByRequest.values()) controller.abort();
-    };
-  }
-
-  return {
-    enqueue,
-    failInterruptedRows: () => failInterruptedRows().catch(() => {}),
-    watchLog,
-  };
+  validationLog.subscribe(cancelJobs);
+  return { enqueue, failInterruptedRows: () => failInterruptedRows().catch(() => {}) };
 }

@@ -5,11 +5,10 @@ import type { DeliveryOutcome, DeliveryProgress } from './deliveryState';
 
 type Changes = Partial<ValidationDraft>;
 
-/** Keeps one row in step with its delivery. Neither method rejects. */
+/** Keeps one row in step with its delivery. Each method resolves to whether the row is up to date. */
 export interface DeliveryRecorder {
-  /** Resolves to whether the row is up to date. */
   recordProgress(progress: DeliveryProgress): Promise<boolean>;
-  recordOutcome(outcome: DeliveryOutcome): Promise<void>;
+  recordOutcome(outcome: DeliveryOutcome): Promise<boolean>;
 }
 
 function listEvidence(answer: ApprovedAnswer): NonNullable<Validation['evidenceSent']> {
@@ -57,8 +56,8 @@ export function createDeliveryRecorder(
     },
 
     async recordOutcome(outcome) {
-      if (answer.outcome === 'refused' || outcome.status === 'cancelled') return;
-      await writeChanges({
+      if (answer.outcome === 'refused') return true;
+      return writeChanges({
         status: outcome.status,
         deliveryPhase: undefined,
         failureReason: outcome.status === 'failed' ? outcome.reason : undefined,

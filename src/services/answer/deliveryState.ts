@@ -14,7 +14,6 @@ export type DeliveryOutcome =
       reason: Exclude<FailureReason, 'tampered' | 'face_mismatch'>;
     }
   /** `wasPosted`: an attempt before the expiry may have reached the business. */
-  | { status: 'expired'; wasPosted: boolean }
-  | { status: 'cancelled' };
+  | { status: 'expired'; wasPosted: boolean };
 
 export type DeliveryState = DeliveryProgress | DeliveryOutcome;

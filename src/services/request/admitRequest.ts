@@ -1,4 +1,5 @@
 import type { Services } from '../../ports/services';
+import { getLocalDate } from '../document/mrzDates';
 import type { Validation, ValidationDraft } from '../validations/validation';
 import { LinkRejectionError, type LinkRejection } from './linkRejection';
 import { parseRequestLink } from './parseRequestLink';
@@ -27,14 +28,20 @@ function getRequestFields(request: VerificationRequest): Omit<ValidationDraft, '
 
 async function findDeviceBlock(services: AdmissionServices): Promise<RequestBlock | undefined> {
   const { isTablet, buildDate } = services.device.getInfo();
-  if (isTablet || (await services.chipReader.getAvailability()) === 'unsupported') {
-    return { cause: 'no_reader' };
-  }
+  // When the availability cannot be read, Chip scan reports the reader's problem.
+  const availability = await services.chipReader.getAvailability().catch(() => undefined);
+  if (isTablet || availability === 'unsupported') return { cause: 'no_reader' };
   // A clock that was set back would move a child's two-digit birth year to the last century.
   const startOfBuildDay = new Date(buildDate).setHours(0, 0, 0, 0);
   return services.clock.getNow().getTime() < startOfBuildDay
     ? { cause: 'clock_behind' }
     : undefined;
+}
+
+/** Whether `row` records no more than that its link was opened today, with no chip read. */
+function isUnusedRow({ status, documentKind, createdAt }: Validation, now: Date): boolean {
+  const isFromToday = getLocalDate(new Date(createdAt)) === getLocalDate(now);
+  return status === 'refused' && documentKind === undefined && isFromToday;
 }
 
 async function admitWithLog(
@@ -48,25 +55,34 @@ async function admitWithLog(
   if (answeredRow) {
     return { status: 'blocked', block: { cause: 'already_answered', row: answeredRow } };
   }
-  if (isRequestExpired(request, clock.getNow())) {
-    const row = await validationLog.addValidation({
-      ...getRequestFields(request),
-      status: 'expired',
-    });
+
+  const fields = getRequestFields(request);
+  const latestRow = rows.at(0);
+  const now = clock.getNow();
+  if (isRequestExpired(request, now)) {
+    const isLogged = latestRow?.status === 'expired' && latestRow.claimsSent === undefined;
+    const row = isLogged
+      ? latestRow
+      : await validationLog.addValidation({ ...fields, status: 'expired' });
     return { status: 'expired', request, row };
   }
   if (deviceBlock) return { status: 'blocked', block: deviceBlock };
 
   // The row starts as `refused`, which stays true if the flow is abandoned or the app is killed.
-  const row = await validationLog.addValidation({
-    ...getRequestFields(request),
-    status: 'refused',
-    failedSelfieCount: rows.find((previousRow) => previousRow.failedSelfieCount)?.failedSelfieCount,
-  });
-  return { status: 'admitted', request, row };
+  const failedSelfieCount = rows.find((row) => row.failedSelfieCount)?.failedSelfieCount;
+  const draft = { ...fields, status: 'refused', failedSelfieCount } as const;
+  const reusedRow =
+    latestRow && isUnusedRow(latestRow, now)
+      ? await validationLog.updateValidation(latestRow.id, draft)
+      : undefined;
+  return {
+    status: 'admitted',
+    request,
+    row: reusedRow ?? (await validationLog.addValidation(draft)),
+  };
 }
 
-/** Decides whether the link in `text` can be answered on this device now, and adds its row. */
+/** Decides whether the link in `text` can be answered on this device now, and writes its row. */
 export async function admitRequest(services: AdmissionServices, text: string): Promise<Admission> {
   let request: VerificationRequest;
   try {

@@ -1,6 +1,6 @@
 import type { DocumentWarning, Evidence } from '../../services/answer/answerDraft';
 import { buildAnswer, buildRefusal } from '../../services/answer/buildAnswer';
-import type { DeliveryQueue } from '../../services/answer/deliveryQueue';
+import type { Delivery, DeliveryQueue } from '../../services/answer/deliveryQueue';
 import type { FlowContext } from './flowContext';
 import { hasUnconfirmedWarning } from './transitions';
 import { isSubmitting, type ConsentFlow } from './verifyFlow';
@@ -15,7 +15,7 @@ export interface ConsentActions {
 }
 
 export function createConsentActions(context: FlowContext, queue: DeliveryQueue): ConsentActions {
-  const { getFlow, getStep, setFlow, finishFlow, updateResult } = context;
+  const { getFlow, getStep, setFlow, updateRow, finishFlow, updateResult } = context;
 
   function getEditableFlow(): ConsentFlow | undefined {
     const flow = getStep('consent');
@@ -42,16 +42,21 @@ export function createConsentActions(context: FlowContext, queue: DeliveryQueue)
       const submittingFlow = { ...flow, submission: 'submitting' } as const;
       setFlow(submittingFlow);
 
-      const failure = await queue.enqueue({
+      const delivery: Delivery = {
         request: session.request,
         answer: buildAnswer(flow.draft, flow.evidence),
         validationId: session.row.id,
-        onStateChange: (delivery) => {
-          const outcome = { kind: 'answered', delivery } as const;
+        onStateChange: (state) => {
+          const outcome = { kind: 'answered', delivery: state } as const;
           if (getFlow() === submittingFlow) finishFlow(session, outcome);
           else updateResult(session, { outcome });
         },
-      });
+        onLogFailure: () => updateResult(session, { hasLogFailed: true }),
+      };
+      // The row has to hold the document's verdicts before the answer is posted.
+      const failure = (await updateRow(session))
+        ? await queue.enqueue(delivery)
+        : 'log_unavailable';
       if (failure && getFlow() === submittingFlow) setFlow({ ...flow, submission: failure });
     },
 

@@ -23,8 +23,8 @@ export interface FlowContext {
   finishIfExpired(): void;
   /** The flow if it is at `step` and has not expired. A late or repeated action gets nothing. */
   getStep<Step extends ActiveFlow['step']>(step: Step): FlowAtStep<Step> | undefined;
-  /** Resolves to whether the row was written. */
-  updateRow(session: Session, changes: RowChanges): Promise<boolean>;
+  /** Resolves to whether the row was written. Changes that were not are added to its next write. */
+  updateRow(session: Session, changes?: RowChanges): Promise<boolean>;
   /** Drops the chip data and shows `outcome`. */
   finishFlow(session: Session, outcome: FlowOutcome, changes?: RowChanges): void;
   /** Does nothing once the result of `session` has been closed. */
@@ -35,6 +35,8 @@ export function createFlowContext(
   { clock, validationLog }: Services,
   { getFlow, setFlow }: Pick<FlowContext, 'getFlow' | 'setFlow'>,
 ): FlowContext {
+  const unsavedChangesByRow = new WeakMap<Session['row'], RowChanges>();
+
   const context: FlowContext = {
     getFlow,
     setFlow,
@@ -51,8 +53,15 @@ export function createFlowContext(
       return narrowFlow(getFlow(), step);
     },
 
-    updateRow: (session, changes) =>
-      validationLog.updateValidation(session.row.id, changes).then(Boolean, () => false),
+    async updateRow({ row }, changes) {
+      const allChanges = { ...unsavedChangesByRow.get(row), ...changes };
+      unsavedChangesByRow.set(row, allChanges);
+      const isWritten = await validationLog
+        .updateValidation(row.id, allChanges)
+        .then(Boolean, () => false);
+      if (isWritten && unsavedChangesByRow.get(row) === allChanges) unsavedChangesByRow.delete(row);
+      return isWritten;
+    },
 
     finishFlow(session, outcome, changes) {
       const { link, request, row } = session;

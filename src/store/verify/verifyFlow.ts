@@ -87,11 +87,6 @@ export function isSubmitting(flow: VerifyFlow): boolean {
   return flow.step === 'consent' && flow.submission === 'submitting';
 }
 
-/** Tapping the link of the flow in progress again only brings the app forward. */
-export function isLinkOfFlow(link: string, flow: VerifyFlow): boolean {
-  return isActiveFlow(flow) && flow.session.link === link;
-}
-
 export function needsSelfie(session: Session): boolean {
   return session.approvedClaims.some((claim) => claim.kind === 'holder');
 }

@@ -55,6 +55,46 @@ describe('opening a link', () => {
     expect(await flow.listRows()).toHaveLength(1);
   });
 
+  test('again after closing it gives one row', async () => {
+    const flow = createVerifyFlow();
+    const link = await flow.openRequest();
+    flow.endFlow();
+    await flow.openLink(link);
+    await flow.readDocument();
+    await sendAnswersOnly(flow);
+    expect(await flow.listRows()).toMatchObject([{ status: 'completed' }]);
+  });
+
+  test('again on another day gives a row with that date', async () => {
+    const flow = createVerifyFlow();
+    const link = await flow.openRequest({ lifetimeSeconds: 48 * 3600 });
+    flow.device.scenario.setState({ clockOffsetMs: 25 * HOUR_MS });
+    await flow.openLink(link);
+    expect(await flow.listRows()).toHaveLength(2);
+  });
+
+  test('again after a posted refusal keeps the row of that refusal', async () => {
+    const flow = createVerifyFlow();
+    const link = await flow.openRequest();
+    await flow.readDocument();
+    await flow.sendRefusal();
+    await flow.openLink(link);
+    await flow.readDocument();
+    await sendAnswersOnly(flow);
+    expect(await flow.listRows()).toMatchObject([{ status: 'completed' }, { status: 'refused' }]);
+  });
+
+  test('again after it expired during the flow gives one row', async () => {
+    const flow = createVerifyFlow();
+    const link = await flow.openRequest();
+    await flow.readDocument();
+    flow.device.scenario.setState({ clockOffsetMs: HOUR_MS });
+    flow.finishIfExpired();
+    await flow.openLink(link);
+    await flow.openLink(link);
+    expect(await flow.listRows()).toMatchObject([{ status: 'expired' }]);
+  });
+
   test('shows the row of a completed answer, even after the expiry', async () => {
     const flow = createVerifyFlow();
     const link = await flow.openRequest();
@@ -229,6 +269,32 @@ describe('consent', () => {
     await flow.sendAnswer();
     await flushTasks();
     expect(flow.getBodies()).toEqual([]);
+  });
+
+  test('logs the document and the score although the log was unwritable during the read', async () => {
+    const flow = createVerifyFlow();
+    await flow.openRequest({ claims: [age, holder] });
+    flow.log.scenario.setState({ areWritesFailing: true });
+    await flow.readDocument();
+    flow.recordFaceResult(matchingFace);
+    await flushTasks();
+    flow.log.scenario.setState({ areWritesFailing: false });
+    await sendAnswersOnly(flow);
+    expect(await flow.listRows()).toMatchObject([
+      { status: 'completed', documentKind: 'passport', faceMatchScore: 0.8 },
+    ]);
+  });
+
+  test('reports a delivered answer whose final status could not be logged', async () => {
+    const flow = createVerifyFlow();
+    await flow.openRequest();
+    await flow.readDocument();
+    flow.business.scenario.subscribe(() => flow.log.scenario.setState({ areWritesFailing: true }));
+    await sendAnswersOnly(flow);
+    expect(flow.getFlow()).toMatchObject({
+      outcome: { delivery: { status: 'completed' } },
+      hasLogFailed: true,
+    });
   });
 
   test('sends once for two calls, and no refusal after them', async () => {

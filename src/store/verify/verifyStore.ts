@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '../../ports/services';
-import type { Unsubscribe } from '../../ports/subscription';
 import { createDeliveryQueue } from '../../services/answer/deliveryQueue';
 import type { ClaimKind } from '../../services/claims/claim';
 import { admitRequest } from '../../services/request/admitRequest';
@@ -14,8 +13,6 @@ import { isActiveFlow, isSubmitting, type VerifyFlow } from './verifyFlow';
 
 export interface VerifyState extends DocumentActions, ConsentActions {
   flow: VerifyFlow;
-  /** Called at launch. The returned function cancels every delivery. */
-  startDeliveryQueue: () => Unsubscribe;
   /** Replaces the current flow with one for the link in `text`. */
   openLink: (text: string) => Promise<void>;
   setClaimApproved: (kind: ClaimKind, isApproved: boolean) => void;
@@ -30,8 +27,10 @@ export interface VerifyState extends DocumentActions, ConsentActions {
 
 export type VerifyStore = StoreApi<VerifyState>;
 
+/** Deliveries run for as long as the store exists, whatever happens to the screens. */
 export function createVerifyStore(services: Services, chipStore: ChipStore): VerifyStore {
   const queue = createDeliveryQueue(services);
+  void queue.failInterruptedRows();
 
   return createStore<VerifyState>((setState, getState) => {
     const context = createFlowContext(services, {
@@ -46,11 +45,6 @@ export function createVerifyStore(services: Services, chipStore: ChipStore): Ver
       ...createDocumentActions(context, services.clock, chipStore),
       ...createConsentActions(context, queue),
       finishIfExpired,
-
-      startDeliveryQueue() {
-        void queue.failInterruptedRows();
-        return queue.watchLog();
-      },
 
       async openLink(text) {
         if (text === openingText) return;
