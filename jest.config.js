@@ -8,7 +8,6 @@ const esModulePackages = [
   '@noble',
   '@scure',
   'image-dimensions',
-  'mrz',
   'qr/',
 ];
 

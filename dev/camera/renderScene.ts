@@ -15,7 +15,7 @@ export type SceneName = 'idCardFront' | 'idCardBack' | 'passport' | 'face' | 'em
 export type Scene = SceneName | { qrText: string };
 
 /** A portrait camera frame. */
-export const SCENE_SIZE = { width: 1200, height: 1600 };
+const SCENE_SIZE = { width: 1200, height: 1600 };
 
 const TABLE_COLOR = '#5d5348';
 const JPEG_QUALITY = 90;
