@@ -24,7 +24,7 @@ const sections: Record<string, ComponentType<SectionProps>> = {
 export function ScenarioPanel(props: SectionProps): ReactElement {
   return (
     <ScrollView role="complementary" aria-label="Scenarios" className="flex-1 bg-backdrop">
-      <View className="flex-row flex-wrap items-start gap-3 p-3">
+      <View className="flex-row flex-wrap gap-3 p-3">
         <ThemedText variant="caption" color="onBackdropMuted" className="w-full px-1">
           This panel stands in for the hardware and the business. Open a sample request or start
           from Home, and change what happens here at any time.
