@@ -45,8 +45,8 @@ function getBody(t: TFunction, { failure, fraction }: ScanFailurePanelProps): st
 
 function getTips(props: ScanFailurePanelProps): (keyof typeof tipIcons)[] {
   const { failure, fraction, documentType, platform } = props;
-  const isCardUnseen = failure === 'no_tag' && fraction === 0 && documentType === 'national_id';
-  return isCardUnseen && platform === 'ios'
+  const isCardUndetected = failure === 'no_tag' && fraction === 0 && documentType === 'national_id';
+  return isCardUndetected && platform === 'ios'
     ? ['otherPolling', 'removeCase', 'useTable']
     : ['removeCase', 'useTable'];
 }

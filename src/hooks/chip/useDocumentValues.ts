@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { isNameFieldFull } from '../../emrtd/lds/isNameFieldFull';
 import { splitName } from '../../emrtd/lds/parseMrz';
 import { convertToAlpha3 } from '../../services/document/countryCodes';
 import type { InspectedDocument } from '../../services/document/inspectedDocument';
@@ -36,8 +37,8 @@ export function useDocumentValues(document: InspectedDocument): DocumentValues {
   const { mrz, additionalDetails, kind, issuingCountry } = document;
   const birthDate = resolveBirthDate(mrz.birthDate, today, additionalDetails.fullBirthDate);
   const [year, month, day] = resolveExpiryDate(mrz.expiryDate, today)?.split('-').map(Number) ?? [];
-  // DG11 is read when the name did not fit the machine-readable zone.
-  const { fullName } = additionalDetails;
+  // DG11 is also read for its birth date, and its name can be partial or in another script.
+  const fullName = isNameFieldFull(mrz) && additionalDetails.fullName;
   const { surname, givenNames } = fullName ? splitName(fullName) : mrz;
   const name = `${givenNames} ${surname}`.trim();
   const unknown = t('chip.result.notStated');

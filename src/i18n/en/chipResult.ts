@@ -26,7 +26,7 @@ export const chipResult = {
     },
     incomplete: {
       title: 'The copy check did not finish',
-      body: 'Read the chip again. A copied chip would never finish it.',
+      body: 'Read the chip again. A copy never finishes this check, but neither do a few genuine chips.',
     },
     expired: {
       title: 'This document has expired',
@@ -77,7 +77,7 @@ export const chipResult = {
     },
     clone_incomplete: {
       title: 'Copy check incomplete',
-      body: 'The chip offers the check but did not complete it',
+      body: 'The chip did not prove that it is the original',
     },
     clone_failed: {
       title: 'The chip may be a copy',

@@ -85,7 +85,7 @@ export const chipScan = {
     },
     file_too_large: {
       title: 'The chip holds too much data',
-      body: 'Sigilo reads photos up to {{portraitLimit}} KB and other files up to {{fileLimit}} KB. Use another ID card or passport.',
+      body: 'Sigilo reads photos up to {{portraitLimit}}\u00a0KB and other files up to {{fileLimit}}\u00a0KB. Use another ID card or passport.',
     },
     unsupported_algorithm: {
       title: 'The signature cannot be checked',

@@ -24,7 +24,7 @@ export const chip: typeof english = {
     documentType: 'Tipo de documento',
     can: {
       heading: 'Escribe las 6 cifras',
-      body: 'Está en el anverso, abajo a la derecha. Es el CAN, no tu PIN.',
+      body: 'Están en el anverso, abajo a la derecha. Es el CAN, no tu PIN.',
       label: 'Número de acceso (CAN)',
     },
     scanned: 'Leído con la cámara. Revisa los datos y continúa.',
@@ -38,7 +38,7 @@ export const chip: typeof english = {
     expiryDate: 'Fecha de caducidad',
     expiryDateHint: 'Como está impresa: día, mes y año',
     datePlaceholder: 'DD MM AAAA',
-    understoodAs: 'Entendido como {{date}}',
+    understoodAs: 'Es decir: {{date}}',
     useAlternative: 'Quería decir {{date}}',
     expiredWarning: 'Este documento ha caducado. Aun así puedes leer su chip.',
     scan: { national_id: 'Escanear el reverso', passport: 'Escanear la página' },
@@ -85,7 +85,7 @@ export const chip: typeof english = {
   mrz: {
     title: 'Escanea los datos',
     withoutCamera: 'También puedes escribir los datos.',
-    typeInstead: 'Prefiero escribirlo',
+    typeInstead: 'Prefiero escribirlos',
     example: {
       national_id: 'Muestra el reverso, con sus tres líneas de <<<. No se guarda ninguna foto.',
       passport:

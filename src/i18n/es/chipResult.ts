@@ -32,7 +32,7 @@ export const chipResult: typeof english = {
     },
     incomplete: {
       title: 'La prueba anticopia no terminó',
-      body: 'Vuelve a leer el chip. Un chip copiado nunca la terminaría.',
+      body: 'Vuelve a leer el chip. Una copia nunca la termina, pero algunos chips auténticos tampoco.',
     },
     expired: {
       title: 'Este documento ha caducado',
@@ -86,7 +86,7 @@ export const chipResult: typeof english = {
     },
     clone_incomplete: {
       title: 'Prueba anticopia incompleta',
-      body: 'El chip ofrece la prueba, pero no la completó',
+      body: 'El chip no llegó a demostrar que es el original',
     },
     clone_failed: {
       title: 'El chip puede ser una copia',

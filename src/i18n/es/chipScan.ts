@@ -25,7 +25,7 @@ export const chipScan: typeof english = {
     passport: 'Mantén el teléfono apoyado en el pasaporte.',
   },
   checking: 'Chip leído',
-  checkingBody: 'Ya puedes guardar el documento.',
+  checkingBody: 'Ya puedes retirar el documento.',
   stages: {
     connecting: 'Conectando',
     authenticating: 'Autenticando',
@@ -91,7 +91,7 @@ export const chipScan: typeof english = {
     },
     file_too_large: {
       title: 'El chip contiene demasiados datos',
-      body: 'Sigilo lee fotos de hasta {{portraitLimit}} KB y otros archivos de hasta {{fileLimit}} KB. Usa otro documento de identidad o pasaporte.',
+      body: 'Sigilo lee fotos de hasta {{portraitLimit}}\u00a0KB y otros archivos de hasta {{fileLimit}}\u00a0KB. Usa otro documento de identidad o pasaporte.',
     },
     unsupported_algorithm: {
       title: 'No se puede comprobar la firma',

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { replaceDataGroup } from '../../../dev/specimens/buildDocument';
 import { buildMrzLines } from '../../../dev/specimens/buildMrzLines';
@@ -93,6 +93,26 @@ describe('MRZ scan', () => {
     await pressButton('Type it instead');
     expect(screen.getByLabelText('Card access number')).toBeOnTheScreen();
   });
+
+  it('drops the frame in progress in the background, and scans again on return', async () => {
+    const { services, device } = await openKeyEntry();
+    const frameResolvers = [];
+    const readFrame = () => new Promise((resolve) => frameResolvers.push(resolve));
+    jest.spyOn(services.mrzScanner, 'createScan').mockReturnValue({ readFrame });
+    const { mrzKey: key } = getSpecimenDocument('idCard');
+    const result = { status: 'read', key, format: 'TD1', documentKind: 'national_id' };
+    await pressButton('Scan the back instead');
+    await waitFor(() => expect(frameResolvers).toHaveLength(1));
+
+    await setScenario(device, { lifecycleState: 'background' });
+    await act(async () => frameResolvers[0](result));
+    expect(screen.queryByLabelText('Document number')).toBeNull();
+
+    await setScenario(device, { lifecycleState: 'active' });
+    await waitFor(() => expect(frameResolvers).toHaveLength(2));
+    await act(async () => frameResolvers[1](result));
+    expect(screen.getByLabelText('Document number')).toHaveDisplayValue('ABC123456');
+  });
 });
 
 describe('Chip scan', () => {
@@ -160,6 +180,21 @@ describe('Chip result', () => {
     expect(screen.getByText('March 1990, day unknown')).toBeOnTheScreen();
     expect(screen.getByText('This document has expired')).toBeOnTheScreen();
     expect(screen.getByText('The copy check did not finish')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['DG1 when it is whole', 'RUIZ<<ANA', 'RUIZ', 'Ana Ruiz'],
+    [
+      'DG11 when DG1 truncates it',
+      'FERNANDEZ<VILLALOBOS<<INMACULA',
+      'FERNÁNDEZ<VILLALOBOS<<INMACULADA',
+      'Inmaculada Fernández Villalobos',
+    ],
+  ])('takes the name from %s', async (_, name, fullName, expected) => {
+    const mrzLines = buildMrzLines('TD1', { name, birthDate: '100314' });
+    const document = buildIdCard({ mrzLines, additionalDetails: { fullName } });
+    await openResult({ chip: { document } });
+    expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
   it('shows and logs a chip whose DG1 was altered beyond parsing', async () => {
