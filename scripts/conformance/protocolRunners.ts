@@ -15,7 +15,7 @@ import { instructions } from '../../src/emrtd/iso7816/apdu';
 import { createTransferSettings } from '../../src/emrtd/iso7816/transferSettings';
 import { parseDg15 } from '../../src/emrtd/lds/dg15';
 import { parseDg14 } from '../../src/emrtd/lds/securityInfos';
-import { SecureChannel } from '../../src/emrtd/secure-messaging/secureChannel';
+import { InvalidMacError, SecureChannel } from '../../src/emrtd/secure-messaging/secureChannel';
 import { deriveSecureSession } from '../../src/emrtd/secure-messaging/secureSession';
 import { hexBytesSchema } from '../support/hexBytesSchema';
 import { assertMatches } from './assertMatches';
@@ -109,7 +109,7 @@ async function runChipAuthenticationVector(
 
   const replay = createReplay(vector.exchanges);
   const channel = new SecureChannel(replay.channel, vector.initialSession);
-  const chipAuthenticationValid = await performChipAuthentication({
+  await performChipAuthentication({
     channel,
     settings: createTransferSettings(),
     chipKey: { ...chipKey, group: recordingGroup },
@@ -118,7 +118,11 @@ async function runChipAuthenticationVector(
       ({ command }) => command[1] === instructions.generalAuthenticate,
     ),
   });
-  await replay.finish(channel);
+  // The recording's own next command, whichever it is, shows whether the keys agree.
+  const chipAuthenticationValid = await replay.finish(channel).then(
+    (responses) => responses.length > 0 && channel.isOpen,
+    (error: unknown) => (error instanceof InvalidMacError ? false : Promise.reject(error)),
+  );
   const finalSsc = encodeSessionCounter(channel.session);
   assertMatches(
     { ...values, ...describeSessionKeys(channel.session), finalSsc, chipAuthenticationValid },

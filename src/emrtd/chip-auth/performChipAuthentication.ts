@@ -33,12 +33,10 @@ export interface ChipAuthenticationOptions {
 }
 
 /**
- * Chip Authentication (Doc 9303-11 §6.2). Returns whether the chip derived the same keys, and throws
- * if it refuses the commands. On success `channel` continues under the new keys.
+ * Chip Authentication (Doc 9303-11 §6.2), after which `channel` continues under the new keys. Throws
+ * if the chip refuses. It proves nothing until a response verifies: see `confirmSessionKeys`.
  */
-export async function performChipAuthentication(
-  options: ChipAuthenticationOptions,
-): Promise<boolean> {
+export async function performChipAuthentication(options: ChipAuthenticationOptions): Promise<void> {
   const { channel, chipKey, randomBytes } = options;
   const { group, protocolOid } = chipKey;
   const cipher = protocolOid ? findProtocolCipher(protocolOid) : cipherSuites['3DES'];
@@ -52,8 +50,6 @@ export async function performChipAuthentication(
   }
   const secret = await computeSharedSecret(group, privateKey, chipKey.publicKey);
   channel.session = deriveSecureSession(cipher, secret);
-
-  return confirmSessionKeys(channel);
 }
 
 function encodeKeyReference({ keyId }: StaticChipKey): Uint8Array[] {
@@ -88,7 +84,7 @@ async function sendKeyByGeneralAuthenticate(
 }
 
 /** The proof is implicit: only the key's owner can put a valid MAC on the next response. */
-async function confirmSessionKeys(channel: SecureChannel): Promise<boolean> {
+export async function confirmSessionKeys(channel: SecureChannel): Promise<boolean> {
   const { fileId } = getDataGroupFile(dataGroupNumbers.securityInfos);
   try {
     const { status } = await selectElementaryFile(channel, fileId);

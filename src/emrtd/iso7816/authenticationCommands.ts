@@ -43,11 +43,11 @@ async function transmitLongCommand(
     return response;
   }
   for (; data.length > SHORT_CHUNK_LENGTH; data = data.subarray(SHORT_CHUNK_LENGTH)) {
-    const piece = data.subarray(0, SHORT_CHUNK_LENGTH);
+    const chunk = data.subarray(0, SHORT_CHUNK_LENGTH);
     const response = await channel.transmit({
       ...command,
       cla: CLA_CHAINING,
-      data: piece,
+      data: chunk,
       le: undefined,
     });
     if (response.status !== statusWords.success) return response;

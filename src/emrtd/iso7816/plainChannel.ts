@@ -13,31 +13,31 @@ import {
 import { ChipError } from './chipError';
 import { SW1_BYTES_REMAINING } from './statusWords';
 
-/** Enough for the longest response that the reader requests, in pieces of 64 bytes. */
+/** Enough for the longest response that the reader requests, in chunks of 64 bytes. */
 const MAX_GET_RESPONSE_COUNT = 80;
 
 /** Sends APDUs unprotected, and joins a response that the chip splits with status 61xx. */
 export function createPlainChannel(transport: NfcTransport): Channel {
-  async function exchange(command: CommandApdu): Promise<ResponseApdu> {
+  async function exchangeApdu(command: CommandApdu): Promise<ResponseApdu> {
     return decodeResponse(await transport.transceive(encodeCommand(command)));
   }
 
   return {
     async transmit(command) {
-      let response = await exchange(command);
-      const pieces = [response.data];
+      let response = await exchangeApdu(command);
+      const chunks = [response.data];
       while (response.status >> 8 === SW1_BYTES_REMAINING) {
-        if (pieces.length > MAX_GET_RESPONSE_COUNT) {
+        if (chunks.length > MAX_GET_RESPONSE_COUNT) {
           throw new ChipError(
             'malformed_data',
             `Response continues after ${MAX_GET_RESPONSE_COUNT} GET RESPONSE commands`,
           );
         }
         const le = response.status & 0xff || MAX_SHORT_LE;
-        response = await exchange({ cla: 0, ins: instructions.getResponse, p1: 0, p2: 0, le });
-        pieces.push(response.data);
+        response = await exchangeApdu({ cla: 0, ins: instructions.getResponse, p1: 0, p2: 0, le });
+        chunks.push(response.data);
       }
-      return { data: concatBytes(...pieces), status: response.status };
+      return { data: concatBytes(...chunks), status: response.status };
     },
   };
 }

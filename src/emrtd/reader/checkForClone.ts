@@ -6,7 +6,10 @@ import {
   listStaticChipKeys,
   type StaticChipKey,
 } from '../chip-auth/chipKeys';
-import { performChipAuthentication } from '../chip-auth/performChipAuthentication';
+import {
+  confirmSessionKeys,
+  performChipAuthentication,
+} from '../chip-auth/performChipAuthentication';
 import {
   ACTIVE_AUTH_CHALLENGE_LENGTH,
   requestActiveAuthSignature,
@@ -128,14 +131,14 @@ async function runChipAuthentication(
   { channel, state, randomBytes }: ReadContext,
   chipKey: StaticChipKey,
 ): Promise<CloneCheck> {
-  const isProofValid = await performChipAuthentication({
+  await performChipAuthentication({
     channel,
     settings: state.settings,
     chipKey,
     randomBytes,
     prefersGeneralAuthenticate: state.firstCloneCheck?.method === 'incomplete',
   });
-  return { method: 'chip_authentication', isProofValid };
+  return { method: 'chip_authentication', isProofValid: await confirmSessionKeys(channel) };
 }
 
 /** The last resort: EF.CardSecurity is long, and the security object does not cover it. */

@@ -102,13 +102,13 @@ function makeCancellable(transport: NfcTransport, signal: AbortSignal): NfcTrans
   return {
     transceive: (command) =>
       new Promise((resolve, reject) => {
-        const cancel = (): void => reject(new NfcError('cancelled'));
-        if (signal.aborted) return cancel();
-        signal.addEventListener('abort', cancel);
+        const handleAbort = (): void => reject(new NfcError('cancelled'));
+        if (signal.aborted) return handleAbort();
+        signal.addEventListener('abort', handleAbort);
         transport
           .transceive(command)
           .then(resolve, reject)
-          .finally(() => signal.removeEventListener('abort', cancel));
+          .finally(() => signal.removeEventListener('abort', handleAbort));
       }),
   };
 }

@@ -104,12 +104,12 @@ async function openWithBac(
 }
 
 async function selectApplication(channel: Channel): Promise<void> {
-  const select = (): Promise<ResponseApdu> =>
+  const sendCommand = (): Promise<ResponseApdu> =>
     sendSelect(channel, 'application', EMRTD_APPLICATION_ID);
-  let { status } = await select();
+  let { status } = await sendCommand();
   // A chip that is still in secure messaging refuses the first plain command, which ends the session.
   if (isSecureMessagingStatus(status)) {
-    ({ status } = await select());
+    ({ status } = await sendCommand());
   }
   if (status === statusWords.success) return;
   throw new ChipError(

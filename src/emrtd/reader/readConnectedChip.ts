@@ -28,7 +28,7 @@ export async function readConnectedChip(read: ConnectedRead): Promise<ChipRead> 
 
   reportProgress('authenticating');
   for (let sessionCount = 1; ; sessionCount++) {
-    const { channel, camProof } = await authenticate(read, sessionCount === 1);
+    const { channel, camProof } = await establishSession(read, sessionCount === 1);
     const context = { options, state, randomBytes, channel, camProof, onChunk };
     try {
       reportProgress('reading');
@@ -42,7 +42,10 @@ export async function readConnectedChip(read: ConnectedRead): Promise<ChipRead> 
   }
 }
 
-async function authenticate(read: ConnectedRead, isNewConnection: boolean): Promise<OpenSession> {
+async function establishSession(
+  read: ConnectedRead,
+  isNewConnection: boolean,
+): Promise<OpenSession> {
   const { transport, options, state, randomBytes } = read;
   try {
     const session = await openSecureSession(
