@@ -37,7 +37,7 @@ export function createChipScan(
   services: Services,
   job: ChipJob,
   { key, documentType, sheetMessages }: ScanRequest,
-  dispatch: (event: ChipEvent) => void,
+  dispatchEvent: (event: ChipEvent) => void,
 ): ChipScan {
   const controller = new AbortController();
   const { signal } = controller;
@@ -49,14 +49,14 @@ export function createChipScan(
   let hasFoundTag = false;
   let usesPacePolling = false;
 
-  function report(event: ChipEvent): void {
-    if (!signal.aborted) dispatch(event);
+  function reportEvent(event: ChipEvent): void {
+    if (!signal.aborted) dispatchEvent(event);
   }
 
   /** iOS finds some ID cards only with PACE polling and others only without, so attempts alternate. */
   function updatePolling(failure: ChipReadFailure): void {
-    const hasSearchedInVain = !hasFoundTag && (failure === 'no_tag' || failure === 'cancelled');
-    if (hasSearchedInVain && documentType === 'national_id') usesPacePolling = !usesPacePolling;
+    const isTagUndetected = !hasFoundTag && (failure === 'no_tag' || failure === 'cancelled');
+    if (isTagUndetected && documentType === 'national_id') usesPacePolling = !usesPacePolling;
   }
 
   async function readAndInspect(): Promise<ChipEvent | undefined> {
@@ -66,7 +66,7 @@ export function createChipScan(
       usesPacePolling,
       onProgress: (progress) => {
         hasFoundTag ||= progress.stage !== 'connecting';
-        report({ type: 'progressed', ...progress });
+        reportEvent({ type: 'progressed', ...progress });
       },
     });
     if (signal.aborted) return undefined;
@@ -74,14 +74,14 @@ export function createChipScan(
       updatePolling(outcome.failure);
       return createFailureEvent(outcome.failure, key);
     }
-    report({ type: 'progressed', stage: 'checking', fraction: 1 });
+    reportEvent({ type: 'progressed', stage: 'checking', fraction: 1 });
     return inspectRead(services, outcome.chipRead, job);
   }
 
   return {
     async runAttempt() {
       const event = signal.aborted ? undefined : await readAndInspect();
-      if (event) report(event);
+      if (event) reportEvent(event);
     },
     cancel: () => controller.abort(),
   };

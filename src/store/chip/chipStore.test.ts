@@ -1,6 +1,7 @@
 import { createChipStandIns } from '../../../dev/stand-ins/chipStandIns';
 import { specimenIdCard } from '../../../dev/specimens/identities';
 import { buildPassport, getSpecimenDocument } from '../../../dev/specimens/specimenDocuments';
+import { createFakeChipReader } from '../../../test/support/createFakeChipReader';
 import { createTestHost } from '../../../test/support/createTestHost';
 import { UnsupportedAlgorithmError } from '../../emrtd/x509/unsupportedAlgorithmError';
 import { createChipStore } from './chipStore';
@@ -211,8 +212,12 @@ describe('attempts', () => {
 });
 
 describe('logging', () => {
+  function createReplayHarness(specimenName, job) {
+    return createHarness({ job, services: { chipReader: createFakeChipReader(specimenName) } });
+  }
+
   it('writes one row however often the read is saved', async () => {
-    const { runScan, saveRead, endFlow, addValidation } = await createHarness();
+    const { runScan, saveRead, endFlow, addValidation } = await createReplayHarness();
     await runScan();
     await Promise.all([saveRead(), saveRead()]);
     endFlow();
@@ -220,9 +225,7 @@ describe('logging', () => {
   });
 
   it('logs an unsaved read when the flow ends, with no personal value', async () => {
-    const { runScan, endFlow, addValidation } = await createHarness({
-      scenario: { document: 'expired' },
-    });
+    const { runScan, endFlow, addValidation } = await createReplayHarness('expired');
     await runScan();
     endFlow();
     expect(addValidation.mock.calls).toEqual([
@@ -241,8 +244,14 @@ describe('logging', () => {
     ]);
   });
 
+  it('logs a tampered read as completed, with its verdict', async () => {
+    const { runScan, saveRead } = await createReplayHarness('alteredDg1');
+    await runScan();
+    expect(await saveRead()).toMatchObject({ status: 'completed', passiveAuth: 'tampered' });
+  });
+
   it('writes the row on a second save after the first failed', async () => {
-    const { runScan, saveRead, addValidation } = await createHarness();
+    const { runScan, saveRead, addValidation } = await createReplayHarness();
     await runScan();
     addValidation.mockRejectedValueOnce(new Error('The disk is full'));
     expect(await saveRead()).toBeUndefined();
@@ -250,7 +259,7 @@ describe('logging', () => {
   });
 
   it('leaves the row of a verify job to the request flow', async () => {
-    const { runScan, endFlow, addValidation } = await createHarness({ job: verifyJob });
+    const { runScan, endFlow, addValidation } = await createReplayHarness('idCard', verifyJob);
     await runScan();
     endFlow();
     expect(addValidation).not.toHaveBeenCalled();

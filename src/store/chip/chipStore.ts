@@ -44,7 +44,7 @@ export function createChipStore(services: Services): ChipStore {
 
   return createStore<ChipState>((set, get) => {
     /** Returns whether the current phase took `event`. */
-    function dispatch(event: ChipEvent): boolean {
+    function dispatchEvent(event: ChipEvent): boolean {
       const flow = applyChipEvent(get().flow, event);
       if (flow === get().flow) return false;
       if (flow.phase === 'entering_key' || flow.phase === 'inspected') discardScan();
@@ -73,14 +73,14 @@ export function createChipStore(services: Services): ChipStore {
           set({ keyPrefill, flow: { phase: 'entering_key' } });
       },
       startScan(request) {
-        if (!dispatch({ type: 'key_submitted', documentType: request.documentType })) return;
-        scan = createChipScan(services, get().job, request, dispatch);
+        if (!dispatchEvent({ type: 'key_submitted', documentType: request.documentType })) return;
+        scan = createChipScan(services, get().job, request, dispatchEvent);
         queueAttempt();
       },
       retryScan() {
-        if (dispatch({ type: 'retried' })) queueAttempt();
+        if (dispatchEvent({ type: 'retried' })) queueAttempt();
       },
-      closeScan: () => void dispatch({ type: 'scan_closed' }),
+      closeScan: () => void dispatchEvent({ type: 'scan_closed' }),
       async saveRead() {
         const { job, flow } = get();
         if (job.purpose !== 'read' || flow.phase !== 'inspected') return undefined;
