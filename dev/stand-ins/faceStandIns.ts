@@ -77,7 +77,7 @@ export function createFaceStandIns({ randomBytes, hasLatency }: StandInContext):
   function startAttempt(): SelfieAttempt {
     let elapsedMs = 0;
 
-    async function observe(
+    async function getObservation(
       _frame: Uint8Array,
       stage: SelfieProgress['stage'],
     ): Promise<FrameObservation> {
@@ -89,7 +89,12 @@ export function createFaceStandIns({ randomBytes, hasLatency }: StandInContext):
     }
 
     const clock = { getNow: () => new Date(elapsedMs) };
-    return createSelfieAttempt({ portrait: PORTRAIT_EMBEDDING, observe, clock, randomBytes });
+    return createSelfieAttempt({
+      portrait: PORTRAIT_EMBEDDING,
+      getObservation,
+      clock,
+      randomBytes,
+    });
   }
 
   const faceMatcher: FaceMatcher = {

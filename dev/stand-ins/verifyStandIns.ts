@@ -20,7 +20,7 @@ export interface VerifyScenario {
   callbackResponse: number | 'hang' | 'drop';
   /** Oldest first. Nothing arrives while offline. */
   receivedPosts: ReceivedPost[];
-  /** The link that launches the app. */
+  /** A link that arrived with no subscriber, as at launch. */
   initialLink: string | null;
 }
 
@@ -60,7 +60,10 @@ export function createVerifyStandIns({ hasLatency }: StandInContext): VerifyStan
 
   return {
     scenario,
-    emitLink: (link) => linkListeners.forEach((listener) => listener(link)),
+    emitLink(link) {
+      if (linkListeners.size === 0) setState({ initialLink: link });
+      linkListeners.forEach((listener) => listener(link));
+    },
     services: {
       callbackClient: createCallbackClient(fetchCallback),
       network: {

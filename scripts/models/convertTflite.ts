@@ -83,7 +83,7 @@ function convertOperator(builder: GraphBuilder, operator: TfliteOperator, values
     case OperatorCode.pad:
       return builder.addPad(image, getWeights(inputs[1]));
     case OperatorCode.reshape:
-      return builder.addReshape(image, withSingleBatch(values[operator.output].shape));
+      return builder.addReshape(image, setBatchSizeToOne(values[operator.output].shape));
     case OperatorCode.concatenation: {
       // Its inputs are already reshaped, so the axis needs no translation.
       const axis = getOptions(operator).getInt32(CONCATENATION_AXIS_FIELD);
@@ -94,7 +94,7 @@ function convertOperator(builder: GraphBuilder, operator: TfliteOperator, values
   }
 }
 
-function withSingleBatch(shape: readonly number[]): number[] {
+function setBatchSizeToOne(shape: readonly number[]): number[] {
   return [1, ...shape.slice(1)];
 }
 
@@ -104,7 +104,7 @@ export function convertTflite(bytes: Uint8Array, name: string, outputNames: stri
   const values: Value[] = tensors;
   const builder = new GraphBuilder();
 
-  values[input].name = builder.addImageInput('input', withSingleBatch(values[input].shape));
+  values[input].name = builder.addImageInput('input', setBatchSizeToOne(values[input].shape));
   for (const operator of operators) {
     if (operator.code === OperatorCode.dequantize) {
       // `readTflite` has already widened the float16 weights.

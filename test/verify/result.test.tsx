@@ -12,6 +12,16 @@ import {
 
 const HOUR_MS = 3_600_000;
 
+async function queueAnswerOffline() {
+  const app = await renderApp({
+    prepare: ({ verify }) => verify.scenario.setState({ isOnline: false }),
+  });
+  await reachConsent(app);
+  await sendAnswer();
+  await findHeading('Send when online');
+  return app;
+}
+
 test('Cancel posts a refusal and logs refused', async () => {
   const app = await renderApp();
   await reachConsent(app, { requestId: 'r-1', nonce: 'b1946ac92492d2347c6235b4' });
@@ -61,12 +71,7 @@ test.each([
 });
 
 test('a queued answer is posted after its screens are gone, as after a crash', async () => {
-  const app = await renderApp({
-    prepare: ({ verify }) => verify.scenario.setState({ isOnline: false }),
-  });
-  await reachConsent(app);
-  await sendAnswer();
-  await findHeading('Send when online');
+  const app = await queueAnswerOffline();
   screen.unmount();
 
   await setScenario(app.verify, { isOnline: true });
@@ -75,12 +80,7 @@ test('a queued answer is posted after its screens are gone, as after a crash', a
 });
 
 test('an answer that was queued when the app was killed is failed at the next launch', async () => {
-  const app = await renderApp({
-    prepare: ({ verify }) => verify.scenario.setState({ isOnline: false }),
-  });
-  await reachConsent(app);
-  await sendAnswer();
-  await findHeading('Send when online');
+  const app = await queueAnswerOffline();
   screen.unmount();
 
   const nextRun = await renderApp({ host: app.host });

@@ -86,7 +86,7 @@ export function FaceOval({ fraction, label, children }: FaceOvalProps): ReactEle
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(fraction * 100)}
-      className="max-h-[420px] min-h-[200px] grow-[100] items-center justify-center"
+      className="max-h-[420px] min-h-[180px] grow-[100] items-center justify-center"
       onLayout={onLayout}
     >
       <View className="absolute" style={size}>

@@ -12,19 +12,22 @@ interface SelfieFooterProps {
   onSkip: () => void;
 }
 
-/** The remedy for a failure or a camera problem, then the way to go on without a selfie. */
+/** The remedy for a failure or a camera problem, if any, and the way to go on without a selfie. */
 export function SelfieFooter({ check, hasOtherClaims, onSkip }: SelfieFooterProps): ReactElement {
   const { t } = useTranslation();
   const skipLabel = t(hasOtherClaims ? 'selfie.skip' : 'selfie.decline');
-  if (check.failure === 'unusable_portrait')
-    return <PillButton label={skipLabel} onPress={onSkip} />;
+  const { failure, camera, retryCheck } = check;
+  if (failure === 'unusable_portrait') return <PillButton label={skipLabel} onPress={onSkip} />;
+  if (!failure && !camera.problem) {
+    return <PillButton variant="text" tone="onBackdrop" label={skipLabel} onPress={onSkip} />;
+  }
 
   return (
     <>
-      {check.failure ? (
-        <PillButton label={t('common.tryAgain')} onPress={check.retryCheck} />
+      {failure ? (
+        <PillButton label={t('common.tryAgain')} onPress={retryCheck} />
       ) : (
-        <CameraProblemButton camera={check.camera} />
+        <CameraProblemButton camera={camera} />
       )}
       <PillButton variant="text" label={skipLabel} onPress={onSkip} />
     </>

@@ -8,7 +8,6 @@ import type { AnswerDraft } from '../../services/answer/answerDraft';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
-import { ListRow } from '../common/ListRow';
 import { ThemedText } from '../common/ThemedText';
 import { formatClaim, getClaimValues } from './claimText';
 
@@ -47,13 +46,19 @@ export function AnswerSummary({ draft }: { draft: AnswerDraft }): ReactElement {
   const { name, expiryDate } = useDocumentValues(draft.document);
   return (
     <Card>
-      <ListRow
-        leading={<IconTile icon="storefront-outline" size={40} />}
-        title={draft.request.businessName}
-        description={t('verify.consent.goingTo', { host: draft.request.callbackHost })}
-      />
+      <View accessible className="flex-row items-center gap-3 px-4 py-2">
+        <IconTile icon="storefront-outline" size={36} />
+        <View className="min-w-0 flex-1">
+          <ThemedText variant="rowTitle" numberOfLines={2}>
+            {draft.request.businessName}
+          </ThemedText>
+          <ThemedText variant="caption">
+            {t('verify.consent.goingTo', { host: draft.request.callbackHost })}
+          </ThemedText>
+        </View>
+      </View>
       <Divider bold horizontalInset />
-      <View className="gap-3 p-4">
+      <View className="gap-2 px-4 py-2.5">
         {draft.claims.map((claim) => (
           <SummaryRow
             key={claim.kind}

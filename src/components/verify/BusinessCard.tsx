@@ -8,13 +8,21 @@ import { Icon } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
 import { ThemedText } from '../common/ThemedText';
 
-/** The host is never shortened: its end is the part that identifies the business. */
+/**
+ * The host is never shortened: its end is the part that identifies the business. The unverified
+ * name is, so that it cannot push the host off the screen.
+ */
 export function BusinessCard({ request }: { request: VerificationRequest }): ReactElement {
   const { t } = useTranslation();
   return (
     <Card className="items-center gap-1.5 p-4 pt-5">
       <IconTile icon="storefront-outline" size={68} />
-      <ThemedText role="heading" variant="title" className="mt-1.5 max-w-full text-center">
+      <ThemedText
+        role="heading"
+        variant="title"
+        numberOfLines={3}
+        className="mt-1.5 max-w-full text-center"
+      >
         {request.businessName}
       </ThemedText>
       <ThemedText variant="caption" className="text-center">

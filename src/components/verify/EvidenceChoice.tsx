@@ -32,7 +32,12 @@ function EvidenceOption({
 }: EvidenceOptionProps): ReactElement {
   return (
     <Card className={`border-2 ${isSelected ? 'border-primary' : 'border-card'}`}>
-      <Touchable role="radio" aria-checked={isSelected} onPress={onSelect} className="gap-2.5 p-3">
+      <Touchable
+        role="radio"
+        aria-checked={isSelected}
+        onPress={onSelect}
+        className="gap-2 px-3 py-2.5"
+      >
         <View className="flex-row gap-3">
           <Icon
             name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
@@ -62,7 +67,7 @@ export function EvidenceChoice({ draft, evidence, onChange }: EvidenceChoiceProp
   return (
     <>
       <SectionLabel>{label}</SectionLabel>
-      <View role="radiogroup" aria-label={label} className="gap-2.5">
+      <View role="radiogroup" aria-label={label} className="gap-2">
         <EvidenceOption
           title={t('verify.consent.evidence.answers_only')}
           description={t('verify.consent.evidence.answersOnlyHint')}

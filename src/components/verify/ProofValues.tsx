@@ -28,7 +28,7 @@ export function ProofValues({ draft }: { draft: AnswerDraft }): ReactElement {
   ];
 
   return (
-    <View className="gap-0.5 rounded-xl bg-inset px-3 py-2.5">
+    <View className="gap-0.5 rounded-xl bg-inset px-3 py-2">
       {lines.filter(Boolean).map((line) => (
         <ThemedText key={line} variant="caption" color="body">
           {line}

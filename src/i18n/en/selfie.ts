@@ -42,7 +42,7 @@ export const selfie = {
     },
     close_eyes: {
       title: 'Blink slowly',
-      body: 'Close your eyes until you feel a buzz, then open them.',
+      body: 'Close your eyes until you feel a buzz, or for a slow count of three.',
     },
     open_eyes: {
       title: 'Open your eyes',
@@ -88,7 +88,7 @@ export const selfie = {
     wait: { title: 'Wait for the prompt', body: 'Keep your eyes open until then' },
     hold: {
       title: 'Keep both eyes closed',
-      body: 'Open them only after the buzz',
+      body: 'Until the buzz, or for a slow count of three',
     },
     steady: { title: 'Hold the phone steady', body: 'Rest your elbows on something' },
   },

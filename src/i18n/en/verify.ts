@@ -1,3 +1,6 @@
+import { verifyConsent } from './verifyConsent';
+import { verifyResult } from './verifyResult';
+
 export const verify = {
   entry: {
     title: 'Verify for a business',
@@ -54,7 +57,7 @@ export const verify = {
     },
     undelivered: {
       title: 'Your answer was not delivered',
-      body: '{{business}} ({{host}}) did not accept it. Open the link again to retry.',
+      body: '{{business}} ({{host}}) did not confirm it. Open the link again to retry.',
     },
     pending: {
       title: 'Your answer is on its way',
@@ -115,75 +118,7 @@ export const verify = {
     yes: 'yes',
     no: 'no',
   },
-  consent: {
-    title: 'Review and send',
-    goingTo: 'Going to {{host}}',
-    issuerSignature: 'Issuer signature',
-    attached: 'Attached',
-    document: 'Document',
-    expired: 'Expired',
-    falseReasons: {
-      age_over: 'By the birth date on your chip, you are under {{param}}.',
-      name_match: 'The name on your chip is {{name}}.',
-      holder: 'The selfie did not match your document.',
-      expired: 'It expired on {{date}}. The business is told that it has expired.',
-    },
-    evidence: {
-      choose: 'Choose what goes with your answers',
-      fixed: 'What goes with your answers',
-      answers_only: 'Answers only',
-      answersOnlyHint:
-        'No data group is sent. The business has to take this app’s word for the answers.',
-      with_proof: 'Answers with proof',
-      withProofHint: 'The business can check them, and sees all of data group 1:',
-      chipSignature: 'Data group 15 (public key) and chip signature',
-      would_reveal_declined: 'Proof is not offered: it would reveal what you chose not to answer.',
-    },
-    dg1: {
-      holder: '{{name}} · {{sex}} · Nationality: {{nationality}}',
-      birth: 'Born {{birthDate}}',
-      document: '{{heading}} · {{documentNumber}}',
-      expiry: 'Expiry date {{expiryDate}}',
-      optionalData: 'Personal number {{optionalData}}',
-      sexes: { female: 'Female', male: 'Male', unspecified: 'Sex not stated' },
-    },
-    warnings: {
-      unknown_issuer: {
-        title: 'Issuer unknown',
-        message:
-          'Sigilo does not have the certificate that signed this document. The business is told, and may not accept the answer.',
-        confirm: 'Send with an unknown issuer',
-      },
-      chip_check_incomplete: {
-        title: 'Chip check not finished',
-        message:
-          'The chip did not prove that it is the original. The business is told, and may not accept the answer.',
-        confirm: 'Send without the chip check',
-      },
-    },
-    failures: {
-      queue_full: {
-        title: 'Not sent',
-        message: '20 answers are already waiting for a connection. Go online, then tap Send again.',
-      },
-      log_unavailable: {
-        title: 'Not sent',
-        message:
-          'The answer could not be logged on this phone first. Free up some storage, then tap Send again.',
-      },
-    },
-    photoNote: 'Your photo is never sent.',
-    seeEverything: 'See everything sent',
-    chooseFirst: 'To send, choose what goes with your answers.',
-    confirmFirst: 'To send, tick the box in the warning.',
-    send: 'Send',
-    leave: {
-      title: 'Go back to the request?',
-      message: 'Nothing has been sent. You would have to read your chip again.',
-      confirm: 'Go back',
-      dismiss: 'Stay here',
-    },
-  },
+  consent: verifyConsent,
   details: {
     title: 'Everything sent',
     intro: 'This is the whole answer that goes to {{host}} with “{{evidence}}”.',
@@ -222,70 +157,5 @@ export const verify = {
         'Made by your chip for this request only, so no one can reuse the proof with another business.',
     },
   },
-  result: {
-    title: 'Result',
-    locatorHint: 'Quote it if the business has a question.',
-    useAnotherDocument: 'Use another document',
-    logFailed: 'This result could not be saved to your validations. Free up some storage.',
-    keepOpen: 'Keep Sigilo open. The answer is held in memory only, and is lost if the app closes.',
-    sending: { title: 'Sending your answer', body: 'Waiting for {{business}} to confirm it.' },
-    retrying: {
-      title: 'Trying again',
-      body: '{{business}} has not confirmed it yet. Retry {{retryNumber}} of {{retryCount}}.',
-    },
-    queued: {
-      title: 'Send when online',
-      body: 'You are offline. Your answer goes to {{business}} as soon as you reconnect, unless the request expires first.',
-    },
-    completed: { title: 'Answer sent', body: '{{business}} received the answers you approved.' },
-    rejected: {
-      title: 'The answer was not accepted',
-      body: '{{business}} received your answer but turned it down. Ask them for a new link.',
-    },
-    redirected: {
-      title: 'The answer was not accepted',
-      body: '{{business}} asked to pass your answer to another address, which Sigilo never does. Ask them for a new link.',
-    },
-    unreachable: {
-      title: 'No reply from the business',
-      body: '{{business}} did not confirm your answer after 4 tries. Try again later.',
-    },
-    not_sent: {
-      title: 'The answer was not sent',
-      body: 'It could not be logged on this phone first. Free up some storage and try again.',
-    },
-    delivery_unknown: {
-      title: 'The answer may not have arrived',
-      body: 'Sending stopped before {{business}} confirmed it. Ask them, quoting your locator.',
-    },
-    expired: {
-      title: 'This request has expired',
-      body: 'Nothing was sent. Ask {{business}} for a new link.',
-    },
-    expired_after_post: {
-      title: 'This request has expired',
-      body: '{{business}} did not confirm your answer in time. Ask them for a new link.',
-    },
-    declined: { title: 'Request declined', body: '{{business}} was not sent anything.' },
-    refusal_pending: {
-      title: 'Request refused',
-      body: '{{business}} will be told that you refused. Nothing about you is sent.',
-    },
-    refusal_sent: {
-      title: 'Request refused',
-      body: '{{business}} was told that you refused. Nothing about you was sent.',
-    },
-    refusal_failed: {
-      title: 'Request refused',
-      body: '{{business}} did not confirm that it got your refusal. Nothing about you was sent.',
-    },
-    tampered: {
-      title: 'This document cannot be used',
-      body: 'Its chip does not match what the issuer signed, so nothing was sent. Use another document, or contact the office that issued it.',
-    },
-    face_mismatch: {
-      title: 'We could not confirm it is you',
-      body: 'The selfie check failed 3 times, so nothing was sent. Ask {{business}} for a new link.',
-    },
-  },
+  result: verifyResult,
 };

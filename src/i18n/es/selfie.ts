@@ -44,7 +44,7 @@ export const selfie: typeof english = {
     },
     close_eyes: {
       title: 'Parpadea despacio',
-      body: 'Cierra los ojos hasta que notes una vibración y luego ábrelos.',
+      body: 'Cierra los ojos hasta notar una vibración o contar hasta tres.',
     },
     open_eyes: {
       title: 'Abre los ojos',
@@ -90,7 +90,7 @@ export const selfie: typeof english = {
     wait: { title: 'Espera al aviso', body: 'Mantén los ojos abiertos hasta entonces' },
     hold: {
       title: 'Mantén los ojos cerrados',
-      body: 'Ábrelos solo después de la vibración',
+      body: 'Hasta notar la vibración o contar despacio hasta tres',
     },
     steady: { title: 'Sujeta firme el teléfono', body: 'Apoya los codos en algo' },
   },

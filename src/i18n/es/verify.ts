@@ -1,4 +1,6 @@
 import type { verify as english } from '../en/verify';
+import { verifyConsent } from './verifyConsent';
+import { verifyResult } from './verifyResult';
 
 export const verify: typeof english = {
   entry: {
@@ -6,9 +8,9 @@ export const verify: typeof english = {
     heading: 'Abre su solicitud',
     body: 'La empresa te envía un enlace o te muestra un código QR. Antes de nada verás qué pide.',
     scan: 'Escanear código QR',
-    scanHint: 'En su pantalla, mostrador o carta',
+    scanHint: 'En pantalla o en papel',
     paste: 'Pegar enlace',
-    pasteHint: 'Cópialo antes de su mensaje',
+    pasteHint: 'Cópialo de su mensaje',
     privacy: 'Nada sobre ti sale de este teléfono hasta que toques Enviar. Tu foto, nunca.',
     clipboard: {
       title: 'No hay ningún enlace que pegar',
@@ -58,7 +60,7 @@ export const verify: typeof english = {
     },
     undelivered: {
       title: 'Tu respuesta no se ha entregado',
-      body: '{{business}} ({{host}}) no la ha aceptado. Abre el enlace otra vez para reintentarlo.',
+      body: '{{business}} ({{host}}) no la ha confirmado. Abre el enlace otra vez para reintentarlo.',
     },
     pending: {
       title: 'Tu respuesta está en camino',
@@ -119,75 +121,7 @@ export const verify: typeof english = {
     yes: 'sí',
     no: 'no',
   },
-  consent: {
-    title: 'Revisar y enviar',
-    goingTo: 'Se envía a {{host}}',
-    issuerSignature: 'Firma del emisor',
-    attached: 'Adjunta',
-    document: 'Documento',
-    expired: 'Caducado',
-    falseReasons: {
-      age_over: 'Según la fecha de nacimiento de tu chip, tienes menos de {{param}} años.',
-      name_match: 'El nombre de tu chip es {{name}}.',
-      holder: 'El selfi no coincide con tu documento.',
-      expired: 'Caducó el {{date}}. La empresa sabrá que está caducado.',
-    },
-    evidence: {
-      choose: 'Elige qué acompaña a tus respuestas',
-      fixed: 'Qué acompaña a tus respuestas',
-      answers_only: 'Solo respuestas',
-      answersOnlyHint:
-        'No se envía ningún grupo de datos. La empresa tiene que fiarse de esta app.',
-      with_proof: 'Respuestas con prueba',
-      withProofHint: 'La empresa puede comprobarlas y ve todo el grupo de datos 1:',
-      chipSignature: 'Grupo de datos 15 (clave pública) y firma del chip',
-      would_reveal_declined: 'No se ofrece la prueba: revelaría lo que has decidido no responder.',
-    },
-    dg1: {
-      holder: '{{name}} · {{sex}} · Nacionalidad: {{nationality}}',
-      birth: 'Nacimiento: {{birthDate}}',
-      document: '{{heading}} · {{documentNumber}}',
-      expiry: 'Caducidad: {{expiryDate}}',
-      optionalData: 'Número personal: {{optionalData}}',
-      sexes: { female: 'Mujer', male: 'Hombre', unspecified: 'Sexo no indicado' },
-    },
-    warnings: {
-      unknown_issuer: {
-        title: 'Emisor desconocido',
-        message:
-          'Sigilo no tiene el certificado que firmó este documento. La empresa lo sabrá y puede no aceptar la respuesta.',
-        confirm: 'Enviar con emisor desconocido',
-      },
-      chip_check_incomplete: {
-        title: 'Comprobación del chip sin terminar',
-        message:
-          'El chip no ha demostrado que es el original. La empresa lo sabrá y puede no aceptar la respuesta.',
-        confirm: 'Enviar sin comprobar el chip',
-      },
-    },
-    failures: {
-      queue_full: {
-        title: 'No se ha enviado',
-        message: 'Ya hay 20 respuestas esperando conexión. Conéctate y vuelve a tocar Enviar.',
-      },
-      log_unavailable: {
-        title: 'No se ha enviado',
-        message:
-          'No se pudo registrar antes la respuesta en este teléfono. Libera espacio y vuelve a tocar Enviar.',
-      },
-    },
-    photoNote: 'Tu foto nunca se envía.',
-    seeEverything: 'Ver todo lo que se envía',
-    chooseFirst: 'Para enviar, elige si adjuntas la prueba.',
-    confirmFirst: 'Para enviar, marca la casilla del aviso.',
-    send: 'Enviar',
-    leave: {
-      title: '¿Volver a la solicitud?',
-      message: 'No se ha enviado nada. Tendrías que leer el chip otra vez.',
-      confirm: 'Volver',
-      dismiss: 'Seguir aquí',
-    },
-  },
+  consent: verifyConsent,
   details: {
     title: 'Todo lo que se envía',
     intro: 'Esta es la respuesta completa que va a {{host}} con «{{evidence}}».',
@@ -226,74 +160,5 @@ export const verify: typeof english = {
         'La crea tu chip solo para esta solicitud, así que nadie puede reutilizar la prueba con otra empresa.',
     },
   },
-  result: {
-    title: 'Resultado',
-    locatorHint: 'Indícalo si la empresa tiene alguna duda.',
-    useAnotherDocument: 'Usar otro documento',
-    logFailed: 'No se pudo guardar este resultado en tus validaciones. Libera espacio.',
-    keepOpen:
-      'Mantén Sigilo abierto. La respuesta solo está en memoria y se pierde si se cierra la app.',
-    sending: { title: 'Enviando tu respuesta', body: 'Esperando a que {{business}} la confirme.' },
-    retrying: {
-      title: 'Intentándolo de nuevo',
-      body: '{{business}} aún no la ha confirmado. Reintento {{retryNumber}} de {{retryCount}}.',
-    },
-    queued: {
-      title: 'Se enviará con conexión',
-      body: 'No tienes conexión. Tu respuesta irá a {{business}} en cuanto vuelvas a conectarte, salvo que antes caduque la solicitud.',
-    },
-    completed: {
-      title: 'Respuesta enviada',
-      body: '{{business}} ha recibido las respuestas que aprobaste.',
-    },
-    rejected: {
-      title: 'Respuesta no aceptada',
-      body: '{{business}} recibió tu respuesta, pero la rechazó. Pídeles un enlace nuevo.',
-    },
-    redirected: {
-      title: 'Respuesta no aceptada',
-      body: '{{business}} pidió pasar tu respuesta a otra dirección, algo que Sigilo nunca hace. Pídeles un enlace nuevo.',
-    },
-    unreachable: {
-      title: 'La empresa no contesta',
-      body: '{{business}} no confirmó tu respuesta tras 4 intentos. Inténtalo más tarde.',
-    },
-    not_sent: {
-      title: 'La respuesta no se ha enviado',
-      body: 'No se pudo registrar antes en este teléfono. Libera espacio y vuelve a intentarlo.',
-    },
-    delivery_unknown: {
-      title: 'Puede que la respuesta no haya llegado',
-      body: 'El envío se detuvo antes de que {{business}} lo confirmara. Pregúntales indicando tu localizador.',
-    },
-    expired: {
-      title: 'Esta solicitud ha caducado',
-      body: 'No se ha enviado nada. Pide a {{business}} un enlace nuevo.',
-    },
-    expired_after_post: {
-      title: 'Esta solicitud ha caducado',
-      body: '{{business}} no confirmó tu respuesta a tiempo. Pídeles un enlace nuevo.',
-    },
-    declined: { title: 'Solicitud rechazada', body: '{{business}} no ha recibido nada.' },
-    refusal_pending: {
-      title: 'Solicitud rechazada',
-      body: 'Se avisará a {{business}} de que la has rechazado. No se envía nada sobre ti.',
-    },
-    refusal_sent: {
-      title: 'Solicitud rechazada',
-      body: '{{business}} ya sabe que la has rechazado. No se ha enviado nada sobre ti.',
-    },
-    refusal_failed: {
-      title: 'Solicitud rechazada',
-      body: '{{business}} no confirmó haber recibido tu rechazo. No se ha enviado nada sobre ti.',
-    },
-    tampered: {
-      title: 'Este documento no se puede usar',
-      body: 'Su chip no coincide con lo que firmó el emisor, así que no se ha enviado nada. Usa otro documento o acude a la oficina que lo expidió.',
-    },
-    face_mismatch: {
-      title: 'No hemos podido confirmar que eres tú',
-      body: 'El selfi ha fallado 3 veces, así que no se ha enviado nada. Pide a {{business}} un enlace nuevo.',
-    },
-  },
+  result: verifyResult,
 };

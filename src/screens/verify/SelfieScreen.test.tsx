@@ -1,19 +1,22 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { createChipRead } from '../../../dev/specimens/createChipRead';
 import { sampleClaims } from '../../../dev/specimens/sampleRequests';
+import { getChipContents } from '../../../dev/stand-ins/chipStandIns';
 import { readIdCard } from '../../../test/support/chipSteps';
 import { pressButton, renderApp, setScenario } from '../../../test/support/renderApp';
 import {
   findHeading,
   getPostedAnswers,
   listRows,
-  readCardForRequest,
+  openRequest,
   sendAnswer,
 } from '../../../test/support/verifySteps';
+import { inspectDocument } from '../../services/document/inspectDocument';
 
 const { age, holder } = sampleClaims;
 
-/** `scenarios` holds changes by area of the stand-ins. */
+/** `scenarios` holds changes by area of the stand-ins. The chip screens are skipped. */
 async function openSelfie(scenarios = {}, claims = [age, holder]) {
   const app = await renderApp({
     prepare(standIns) {
@@ -22,7 +25,13 @@ async function openSelfie(scenarios = {}, claims = [age, holder]) {
       }
     },
   });
-  await readCardForRequest(app, { claims });
+  await openRequest(app, { claims });
+  const { startChipRead, acceptDocument } = app.stores.verify.getState();
+  await act(async () => {
+    startChipRead();
+    const chipRead = createChipRead(getChipContents(app.chip.scenario.getState().document));
+    acceptDocument(await inspectDocument(chipRead, app.services.trustStore));
+  });
   await findHeading('Selfie');
   return app;
 }
@@ -113,6 +122,15 @@ it('starts the blink again after the background, without using an attempt', asyn
 it('goes on without the holder claim when the portrait cannot be decoded', async () => {
   const app = await openSelfie({ chip: { document: 'undecodablePortrait' } });
   await findHeading('The photo on your chip cannot be used');
+
+  await pressButton('Go on without the selfie');
+
+  expect(await sendAndGetClaims(app)).toEqual([{ ...age, result: true }]);
+});
+
+it('lets a holder who is never framed go on without the holder claim', async () => {
+  const app = await openSelfie({ face: { subject: 'no_face' } });
+  await findHeading('Put your face in the oval');
 
   await pressButton('Go on without the selfie');
 

@@ -34,9 +34,7 @@ function SelfieStep({ flow: { document, session } }: { flow: FlowAtStep<'selfie'
       steps={{ index: 2, count: countSteps(session) }}
       isOnBackdrop={isCapturing}
       footer={
-        !isCapturing && (
-          <SelfieFooter check={check} hasOtherClaims={hasOtherClaims} onSkip={skipHolderClaim} />
-        )
+        <SelfieFooter check={check} hasOtherClaims={hasOtherClaims} onSkip={skipHolderClaim} />
       }
     >
       {isCapturing && (

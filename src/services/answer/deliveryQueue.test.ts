@@ -11,7 +11,7 @@ const START_MS = Date.parse('2027-01-10T18:00:00Z');
 const claims = [{ kind: 'age_over', param: 18, result: true }];
 const approvedAnswer = { outcome: 'approved', claims, sod: 'AA==', dataGroups: { 1: 'AA==' } };
 
-function setUp(replies: ScriptedReply[] = [{ outcome: 200 }], disk?) {
+function createTestQueue(replies: ScriptedReply[] = [{ outcome: 200 }], disk?) {
   const { callbackClient, posts } = createFakeCallbackClient(replies);
   const { scenario, services } = createVerifyStandIns({ hasLatency: false });
   const log = createTestLog({ disk });
@@ -19,7 +19,11 @@ function setUp(replies: ScriptedReply[] = [{ outcome: 200 }], disk?) {
   const clock = { getNow: () => new Date() };
   const queue = createDeliveryQueue({ ...services, callbackClient, clock, validationLog });
 
-  async function prepare({ requestId = 'r-1', lifetimeMs = 600_000, isRefusal = false } = {}) {
+  async function createDelivery({
+    requestId = 'r-1',
+    lifetimeMs = 600_000,
+    isRefusal = false,
+  } = {}) {
     const request = {
       requestId,
       callbackUrl: 'https://mirador.example/a',
@@ -39,7 +43,7 @@ function setUp(replies: ScriptedReply[] = [{ outcome: 200 }], disk?) {
   }
 
   async function enqueue(options?) {
-    const job = await prepare(options);
+    const job = await createDelivery(options);
     const failure = await queue.enqueue(job.delivery);
     await jest.advanceTimersByTimeAsync(0);
     return { ...job, failure };
@@ -51,7 +55,7 @@ function setUp(replies: ScriptedReply[] = [{ outcome: 200 }], disk?) {
   }
 
   const getPostTimes = () => posts.map(({ timeMs }) => timeMs - START_MS);
-  return { queue, log, posts, getPostTimes, prepare, enqueue, setOnline };
+  return { queue, log, posts, getPostTimes, createDelivery, enqueue, setOnline };
 }
 
 beforeEach(() => jest.useFakeTimers({ now: START_MS }));
@@ -64,7 +68,7 @@ test.each([
   [400, { status: 'failed', failureReason: 'rejected' }],
   [429, { status: 'failed', failureReason: 'rejected' }],
 ])('status %i decides the row after one POST', async (outcome, expected) => {
-  const { enqueue, posts } = setUp([{ outcome }]);
+  const { enqueue, posts } = createTestQueue([{ outcome }]);
   const { getRow } = await enqueue();
   await jest.runAllTimersAsync();
   expect(posts).toHaveLength(1);
@@ -79,7 +83,7 @@ test.each([
 test.each([500, 'timeout', 'network_error'])(
   '%s is retried after 2, 4 and 8 s with identical bytes',
   async (outcome) => {
-    const { enqueue, posts, getPostTimes } = setUp([{ outcome }]);
+    const { enqueue, posts, getPostTimes } = createTestQueue([{ outcome }]);
     const { getRow } = await enqueue();
     await jest.runAllTimersAsync();
     expect(getPostTimes()).toEqual([0, 2000, 6000, 14_000]);
@@ -89,7 +93,7 @@ test.each([500, 'timeout', 'network_error'])(
 );
 
 test('a retry that succeeds completes the row', async () => {
-  const { enqueue } = setUp([{ outcome: 503 }, { outcome: 200 }]);
+  const { enqueue } = createTestQueue([{ outcome: 503 }, { outcome: 200 }]);
   const { states, getRow } = await enqueue();
   expect(states.at(-1)).toEqual({ status: 'retrying', retryNumber: 1 });
   await jest.runAllTimersAsync();
@@ -97,13 +101,13 @@ test('a retry that succeeds completes the row', async () => {
 });
 
 test('the row is pending while the POST is in flight', async () => {
-  const { getRow } = await setUp([{ outcome: 200, delayMs: 1000 }]).enqueue();
+  const { getRow } = await createTestQueue([{ outcome: 200, delayMs: 1000 }]).enqueue();
   expect(await getRow()).toMatchObject({ status: 'pending', deliveryPhase: 'sending' });
 });
 
 test('a lost connection returns to the queue and uses no retry', async () => {
   const loseConnection = { outcome: 'network_error', onSend: () => setOnline(false) };
-  const { enqueue, setOnline, posts } = setUp([loseConnection, { outcome: 500 }]);
+  const { enqueue, setOnline, posts } = createTestQueue([loseConnection, { outcome: 500 }]);
   const { getRow } = await enqueue();
   await jest.advanceTimersByTimeAsync(60_000);
   expect(await getRow()).toMatchObject({ status: 'pending', deliveryPhase: 'queued' });
@@ -114,7 +118,7 @@ test('a lost connection returns to the queue and uses no retry', async () => {
 });
 
 test('an answer that is still offline at the expiry is never posted', async () => {
-  const { enqueue, setOnline, posts } = setUp();
+  const { enqueue, setOnline, posts } = createTestQueue();
   await setOnline(false);
   const { states, getRow } = await enqueue({ lifetimeMs: 12_345 });
   await jest.advanceTimersByTimeAsync(12_345);
@@ -126,7 +130,7 @@ test('an answer that is still offline at the expiry is never posted', async () =
 });
 
 test('no retry is made after the expiry', async () => {
-  const { enqueue, getPostTimes } = setUp([{ outcome: 500 }]);
+  const { enqueue, getPostTimes } = createTestQueue([{ outcome: 500 }]);
   const { states } = await enqueue({ lifetimeMs: 5000 });
   await jest.runAllTimersAsync();
   expect(getPostTimes()).toEqual([0, 2000]);
@@ -137,7 +141,7 @@ test.each([
   ['deleting the row', (validationLog, id) => validationLog.deleteValidation(id)],
   ['clearing the log', (validationLog) => validationLog.clearLog()],
 ])('%s cancels the delivery', async (_name, removeRow) => {
-  const { enqueue, setOnline, posts, log } = setUp();
+  const { enqueue, setOnline, posts, log } = createTestQueue();
   await setOnline(false);
   const { id, states, getRow } = await enqueue();
   await removeRow(log.validationLog, id);
@@ -148,8 +152,8 @@ test.each([
 });
 
 test('nothing is posted when the row cannot be made pending', async () => {
-  const { queue, prepare, log, posts } = setUp();
-  const { delivery } = await prepare();
+  const { queue, createDelivery, log, posts } = createTestQueue();
+  const { delivery } = await createDelivery();
   log.scenario.setState({ areWritesFailing: true });
   expect(await queue.enqueue(delivery)).toBe('log_unavailable');
   await jest.runAllTimersAsync();
@@ -157,7 +161,7 @@ test('nothing is posted when the row cannot be made pending', async () => {
 });
 
 test('nothing is posted when the log fails while the answer is queued', async () => {
-  const { enqueue, setOnline, log, posts } = setUp();
+  const { enqueue, setOnline, log, posts } = createTestQueue();
   await setOnline(false);
   const { states } = await enqueue();
   log.scenario.setState({ areWritesFailing: true });
@@ -167,7 +171,7 @@ test('nothing is posted when the log fails while the answer is queued', async ()
 });
 
 test('the 21st queued answer is refused until the queue drains', async () => {
-  const { enqueue, setOnline, posts } = setUp();
+  const { enqueue, setOnline, posts } = createTestQueue();
   await setOnline(false);
   for (let index = 0; index < 20; index += 1) await enqueue({ requestId: `r-${index}` });
   expect((await enqueue({ requestId: 'last' })).failure).toBe('queue_full');
@@ -177,12 +181,12 @@ test('the 21st queued answer is refused until the queue drains', async () => {
 });
 
 test('a refusal leaves its row refused, whatever the callback answers', async () => {
-  const { getRow } = await setUp([{ outcome: 400 }]).enqueue({ isRefusal: true });
+  const { getRow } = await createTestQueue([{ outcome: 400 }]).enqueue({ isRefusal: true });
   expect(await getRow()).toMatchObject({ status: 'refused' });
 });
 
 test('an answer replaces the queued refusal of the same request', async () => {
-  const { enqueue, setOnline, posts } = setUp();
+  const { enqueue, setOnline, posts } = createTestQueue();
   await setOnline(false);
   await enqueue({ isRefusal: true });
   await enqueue();
@@ -191,35 +195,38 @@ test('an answer replaces the queued refusal of the same request', async () => {
 });
 
 describe('at the next launch', () => {
-  async function relaunch({ log }, id) {
+  async function readRowAfterRestart({ log }, id) {
     jest.clearAllTimers();
-    const nextRun = setUp(undefined, log.disk);
+    const nextRun = createTestQueue(undefined, log.disk);
     await nextRun.queue.failInterruptedRows();
     return nextRun.log.validationLog.getValidation(id);
   }
 
   test('an answer that was only queued failed as not sent', async () => {
-    const run = setUp();
+    const run = createTestQueue();
     await run.setOnline(false);
     const { id } = await run.enqueue();
-    expect(await relaunch(run, id)).toMatchObject({ status: 'failed', failureReason: 'not_sent' });
+    expect(await readRowAfterRestart(run, id)).toMatchObject({
+      status: 'failed',
+      failureReason: 'not_sent',
+    });
   });
 
   test('an answer in flight failed as delivery unknown', async () => {
-    const run = setUp([{ outcome: 200, delayMs: 1000 }]);
+    const run = createTestQueue([{ outcome: 200, delayMs: 1000 }]);
     const { id } = await run.enqueue();
-    expect(await relaunch(run, id)).toMatchObject({ failureReason: 'delivery_unknown' });
+    expect(await readRowAfterRestart(run, id)).toMatchObject({ failureReason: 'delivery_unknown' });
   });
 
   test('an answer that returned to the queue after a POST failed as delivery unknown', async () => {
-    const run = setUp([{ outcome: 'network_error', onSend: () => run.setOnline(false) }]);
+    const run = createTestQueue([{ outcome: 'network_error', onSend: () => run.setOnline(false) }]);
     const { id } = await run.enqueue();
-    expect(await relaunch(run, id)).toMatchObject({ failureReason: 'delivery_unknown' });
+    expect(await readRowAfterRestart(run, id)).toMatchObject({ failureReason: 'delivery_unknown' });
   });
 });
 
 test('recovery leaves the answers of this run pending', async () => {
-  const { enqueue, setOnline, queue } = setUp();
+  const { enqueue, setOnline, queue } = createTestQueue();
   await setOnline(false);
   const { getRow } = await enqueue();
   await queue.failInterruptedRows();

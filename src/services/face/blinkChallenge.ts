@@ -63,7 +63,7 @@ function areEyesReopened(tracking: Tracking, { eyeAspectRatio }: FaceSample): bo
   return eyeAspectRatio >= getBaseline(tracking, 'eyeAspectRatio') * REOPENED_BASELINE_FRACTION;
 }
 
-function holdStill(
+function advanceBaseline(
   previous: Tracking | undefined,
   sample: FaceSample,
   { nowMs, promptDelayMs }: ChallengeTiming,
@@ -81,7 +81,7 @@ function holdStill(
     : { stage: 'hold_still', samples, startTimeMs: tracking.startTimeMs };
 }
 
-function followBlink(
+function advanceBlink(
   challenge: Extract<BlinkChallenge, Tracking>,
   sample: FaceSample,
   nowMs: number,
@@ -108,7 +108,7 @@ export function advanceChallenge(
 ): BlinkChallenge {
   if (challenge.stage === 'finished') return challenge;
   if ('problem' in observation) return { stage: 'framing', problem: observation.problem };
-  if (challenge.stage === 'framing') return holdStill(undefined, observation, timing);
-  if (challenge.stage === 'hold_still') return holdStill(challenge, observation, timing);
-  return followBlink(challenge, observation, timing.nowMs);
+  if (challenge.stage === 'framing') return advanceBaseline(undefined, observation, timing);
+  if (challenge.stage === 'hold_still') return advanceBaseline(challenge, observation, timing);
+  return advanceBlink(challenge, observation, timing.nowMs);
 }

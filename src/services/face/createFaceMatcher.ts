@@ -16,7 +16,7 @@ export function createFaceMatcher(
   clock: Clock,
   randomBytes: RandomBytes,
 ): FaceMatcher {
-  async function observe(
+  async function getObservation(
     bytes: Uint8Array,
     stage: SelfieProgress['stage'],
   ): Promise<FrameObservation> {
@@ -34,7 +34,9 @@ export function createFaceMatcher(
       const landmarks = await findCentralFace(skia, inference, image);
       if (!landmarks) return undefined;
       const portrait = await computeEmbedding(skia, inference, image, landmarks);
-      return { startAttempt: () => createSelfieAttempt({ portrait, observe, clock, randomBytes }) };
+      return {
+        startAttempt: () => createSelfieAttempt({ portrait, getObservation, clock, randomBytes }),
+      };
     },
   };
 }

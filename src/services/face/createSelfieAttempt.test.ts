@@ -12,21 +12,21 @@ function createSample(eyeAspectRatio, similarity = 0.8) {
 
 const open = createSample(0.34);
 const closed = createSample(0.12);
-const stranger = createSample(0.34, -0.6);
+const otherFace = createSample(0.34, -0.6);
 const tooFar = { problem: 'too_far' };
-const untilPrompt = [open, open, open];
+const baselineSamples = [open, open, open];
 
 function repeatUntilTimeout(observation) {
   return Array(BLINK_TIMEOUT_MS / FRAME_INTERVAL_MS).fill(observation);
 }
 
 /** Returns the progress after each observation. A `randomByte` of 0 gives the shortest delay. */
-async function runAttempt(observations, randomByte = 0) {
+async function runAttempt(observations, randomByte = 0, frameIntervalMs = FRAME_INTERVAL_MS) {
   let frameIndex = 0;
   const attempt = createSelfieAttempt({
     portrait: [1, 0],
-    observe: async () => observations[frameIndex],
-    clock: { getNow: () => new Date(frameIndex * FRAME_INTERVAL_MS) },
+    getObservation: async () => observations[frameIndex],
+    clock: { getNow: () => new Date(frameIndex * frameIntervalMs) },
     randomBytes: () => Uint8Array.of(randomByte),
   });
   const history = [];
@@ -42,7 +42,7 @@ async function getLastProgress(observations) {
 
 describe('liveness', () => {
   test('passes on open, closed and open eyes', async () => {
-    const history = await runAttempt([...untilPrompt, closed, open]);
+    const history = await runAttempt([...baselineSamples, closed, open]);
 
     expect(history.map(({ stage, result }) => result?.liveness ?? stage)).toEqual([
       'hold_still',
@@ -63,6 +63,23 @@ describe('liveness', () => {
     expect(promptIndex * FRAME_INTERVAL_MS).toBe(expectedDelayMs);
   });
 
+  test.each([1000, 2500])(
+    'passes a holder who takes 5 s for each prompt, at a frame every %d ms',
+    async (frameIntervalMs) => {
+      const reactionFrameCount = 5000 / frameIntervalMs;
+      const observations = [
+        ...baselineSamples,
+        ...Array(reactionFrameCount).fill(open),
+        ...Array(reactionFrameCount + 1).fill(closed),
+        open,
+      ];
+
+      const history = await runAttempt(observations, 0, frameIntervalMs);
+
+      expect(history.at(-1).result.liveness).toBe('passed');
+    },
+  );
+
   test('does not count a blink before the prompt', async () => {
     const progress = await getLastProgress([open, closed, open, open, open]);
 
@@ -74,14 +91,14 @@ describe('liveness', () => {
   });
 
   test('fails when the eyes never close', async () => {
-    const { result } = await getLastProgress([...untilPrompt, ...repeatUntilTimeout(open)]);
+    const { result } = await getLastProgress([...baselineSamples, ...repeatUntilTimeout(open)]);
 
     expect(result.liveness).toBe('no_blink');
   });
 
   test('fails when the eyes never open again', async () => {
     const { result } = await getLastProgress([
-      ...untilPrompt,
+      ...baselineSamples,
       closed,
       ...repeatUntilTimeout(closed),
     ]);
@@ -112,18 +129,24 @@ describe('liveness', () => {
   test('does not read a tilted photo, whose whole face shortens, as a blink', async () => {
     const tilted = { ...closed, faceAspectRatio: 0.5 };
 
-    expect((await getLastProgress([...untilPrompt, tilted])).stage).toBe('close_eyes');
+    expect((await getLastProgress([...baselineSamples, tilted])).stage).toBe('close_eyes');
   });
 
   test.each([
-    ['the prompt', [...untilPrompt, stranger]],
-    ['the eyes close', [...untilPrompt, closed, stranger]],
+    ['the prompt', [...baselineSamples, otherFace]],
+    ['the eyes close', [...baselineSamples, closed, otherFace]],
   ])('fails when another face appears after %s', async (_, observations) => {
     expect((await getLastProgress(observations)).result.liveness).toBe('face_changed');
   });
 
   test('starts again when another face appears before the prompt', async () => {
-    const { result } = await getLastProgress([stranger, stranger, ...untilPrompt, closed, open]);
+    const { result } = await getLastProgress([
+      otherFace,
+      otherFace,
+      ...baselineSamples,
+      closed,
+      open,
+    ]);
 
     expect(result).toEqual({ liveness: 'passed', score: convertSimilarityToScore(0.8) });
   });
@@ -133,7 +156,7 @@ describe('a framing problem', () => {
   test('never finishes the attempt, and discloses no score', async () => {
     const history = await runAttempt(
       Array(20)
-        .fill([...untilPrompt, closed, tooFar])
+        .fill([...baselineSamples, closed, tooFar])
         .flat(),
     );
 
@@ -141,23 +164,29 @@ describe('a framing problem', () => {
   });
 
   test('discards a blink that was half done', async () => {
-    const progress = await getLastProgress([...untilPrompt, closed, tooFar, open]);
+    const progress = await getLastProgress([...baselineSamples, closed, tooFar, open]);
 
     expect(progress.stage).toBe('hold_still');
   });
 });
 
 describe('the result', () => {
-  test('scores the mean similarity, so that one lucky frame does not pass', async () => {
-    const [usual, lucky] = [createSample(0.34, 0.4), createSample(0.34, 0.6)];
+  test('scores the mean similarity, so that one outlier frame does not pass', async () => {
+    const [typical, outlier] = [createSample(0.34, 0.4), createSample(0.34, 0.6)];
 
-    const { result } = await getLastProgress([usual, lucky, usual, createSample(0.1, 0.4), usual]);
+    const { result } = await getLastProgress([
+      typical,
+      outlier,
+      typical,
+      createSample(0.1, 0.4),
+      typical,
+    ]);
 
     expect(result.score).toBeCloseTo(convertSimilarityToScore(0.45));
   });
 
   test('does not change with later frames', async () => {
-    const history = await runAttempt([...untilPrompt, stranger, closed, open, tooFar]);
+    const history = await runAttempt([...baselineSamples, otherFace, closed, open, tooFar]);
 
     expect(history.at(-1)).toEqual(history[3]);
   });

@@ -9,7 +9,7 @@ import { getMean } from '../statistics';
 
 interface SelfieAttemptOptions {
   portrait: FaceEmbedding;
-  observe: (frame: Uint8Array, stage: SelfieProgress['stage']) => Promise<FrameObservation>;
+  getObservation: (frame: Uint8Array, stage: SelfieProgress['stage']) => Promise<FrameObservation>;
   clock: Clock;
   randomBytes: RandomBytes;
 }
@@ -36,14 +36,14 @@ function describeProgress(challenge: BlinkChallenge, portrait: FaceEmbedding): S
 
 /** Runs the blink challenge on observed frames and compares them with `portrait` when it ends. */
 export function createSelfieAttempt(options: SelfieAttemptOptions): SelfieAttempt {
-  const { portrait, observe, clock, randomBytes } = options;
+  const { portrait, getObservation, clock, randomBytes } = options;
   let challenge = INITIAL_CHALLENGE;
   let promptDelayMs = 0;
 
   return {
     async addFrame(frame) {
       if (challenge.stage === 'framing') promptDelayMs = drawPromptDelayMs(randomBytes);
-      const observation = await observe(frame, challenge.stage);
+      const observation = await getObservation(frame, challenge.stage);
       const nowMs = clock.getNow().getTime();
       challenge = advanceChallenge(challenge, observation, { nowMs, promptDelayMs });
       return describeProgress(challenge, portrait);

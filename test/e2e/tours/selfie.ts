@@ -55,6 +55,13 @@ export const tours: Record<string, Tour> = {
     await captureState('failures', 'no_blink');
   },
 
+  async checking(app, capture) {
+    // The state lasts under a second, so the result is withheld from the flow.
+    await app.page.evaluate(() => window.sigilo.stores.verify.setState({ recordFaceResult() {} }));
+    await openSelfie(app, { subject: 'holder' });
+    await createStateCapture(app, capture)('prompts', 'checking');
+  },
+
   async 'changed face and camera problems'(app, capture) {
     await openSelfie(app, { pausedStage: 'close_eyes' });
     await app.getControl('heading', app.t('selfie.prompts.close_eyes.title')).waitFor();
