@@ -57,8 +57,17 @@ export function dragOnPage(start, end) {
 export function pinchPage(center, scale: number) {
   const { x: focalX, y: focalY } = toCanvasPoint(center);
   return fireGesture('page-pinch', [
-    { state: State.ACTIVE, focalX, focalY, scale: 1, numberOfPointers: 2 },
-    { state: State.ACTIVE, focalX, focalY, scale, numberOfPointers: 2 },
+    { state: State.ACTIVE, focalX, focalY, scale: 1 },
+    { state: State.ACTIVE, focalX, focalY, scale },
+  ]);
+}
+
+/** Moves two fingers by `offset`, in page pixels as the page shows without zoom. */
+export function panPage({ x, y }) {
+  const [translationX, translationY] = [x / PIXELS_PER_DP, y / PIXELS_PER_DP];
+  return fireGesture('page-pan', [
+    { state: State.ACTIVE, translationX: 0, translationY: 0 },
+    { state: State.ACTIVE, translationX, translationY },
   ]);
 }
 

@@ -25,7 +25,7 @@ import {
 import { CornerHandle } from './CornerHandle';
 import { Magnifier } from './Magnifier';
 import { createPolygonPath } from './polygonPath';
-import { TurnedPhoto } from './TurnedPhoto';
+import { ScaledImage } from './ScaledImage';
 
 /** Keeps a corner's handle on screen and clear of the system's edge swipe. */
 const MARGIN = 24;
@@ -44,7 +44,7 @@ export function CropCanvas({ photoUri, photoSize, quad, onChange }: CropCanvasPr
   const upright = getUprightView(quad, photoSize);
   const viewport = getViewport({ imageSize: upright.size, viewSize, margin: MARGIN });
   const toUpright = (point: Point): Point => transformPoint(upright.matrix, point);
-  const restingCorners = quad.map((corner) => toViewPoint(viewport, toUpright(corner)));
+  const committedCorners = quad.map((corner) => toViewPoint(viewport, toUpright(corner)));
 
   function moveCornerTo(cornerIndex: number, viewPoint: Point): Quad {
     const target = transformPoint(invertMatrix(upright.matrix), toImagePoint(viewport, viewPoint));
@@ -52,8 +52,8 @@ export function CropCanvas({ photoUri, photoSize, quad, onChange }: CropCanvasPr
   }
 
   function getDraggedQuad({ start, end }: Drag): Quad {
-    const cornerIndex = findNearestIndex(restingCorners, start);
-    const { x, y } = restingCorners[cornerIndex];
+    const cornerIndex = findNearestIndex(committedCorners, start);
+    const { x, y } = committedCorners[cornerIndex];
     return moveCornerTo(cornerIndex, { x: x + end.x - start.x, y: y + end.y - start.y });
   }
 
@@ -62,18 +62,18 @@ export function CropCanvas({ photoUri, photoSize, quad, onChange }: CropCanvasPr
   );
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .onStart((point) => onChange(moveCornerTo(findNearestIndex(restingCorners, point), point)));
+    .onStart((point) => onChange(moveCornerTo(findNearestIndex(committedCorners, point), point)));
 
   const corners = (drag ? getDraggedQuad(drag) : quad).map(toUpright);
   const viewCorners = corners.map((corner) => toViewPoint(viewport, corner));
   const outlinePath = createPolygonPath(viewCorners);
   const photoBox = toViewBox(viewport, { x: 0, y: 0, ...upright.size });
-  const photo = { uri: photoUri, upright, viewport };
+  const photo = { uri: photoUri, size: upright.size, turnCount: upright.turnCount, viewport };
 
   return (
     <GestureDetector gesture={Gesture.Race(pan, tap)}>
       <View testID="crop-canvas" className="flex-1 overflow-hidden" onLayout={onLayout}>
-        <TurnedPhoto {...photo} />
+        <ScaledImage {...photo} />
         <View aria-hidden className="absolute inset-0">
           <Svg {...viewSize}>
             <Path
@@ -96,7 +96,7 @@ export function CropCanvas({ photoUri, photoSize, quad, onChange }: CropCanvasPr
           <Magnifier
             {...photo}
             corners={corners}
-            cornerIndex={findNearestIndex(restingCorners, drag.start)}
+            cornerIndex={findNearestIndex(committedCorners, drag.start)}
             isOnRight={drag.end.x < viewSize.width / 2}
           />
         )}

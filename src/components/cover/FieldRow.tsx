@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Visibility } from '../../services/redaction/fields';
 import { Icon, type IconName } from '../common/Icon';
@@ -33,10 +34,10 @@ export function FieldRow({ title, visibility, onChange }: FieldRowProps): ReactE
       className={FIELD_ROW_CLASS_NAME}
     >
       <Icon name={visibilityIcons[visibility]} size={22} />
-      <ThemedText className="flex-1">{title}</ThemedText>
-      <ThemedText variant="caption" className="max-w-[25%] text-right">
-        {t(`cover.visibility.${visibility}`)}
-      </ThemedText>
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <ThemedText className="shrink">{title}</ThemedText>
+        <ThemedText variant="caption">{t(`cover.visibility.${visibility}`)}</ThemedText>
+      </View>
       <SwitchIndicator isOn={isHidden} />
     </Touchable>
   );

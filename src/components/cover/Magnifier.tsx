@@ -6,12 +6,12 @@ import { usePalette } from '../../hooks/usePalette';
 import type { Point } from '../../services/imaging/geometry';
 import { toViewPoint } from '../../services/redaction/viewport';
 import { createPolygonPath } from './polygonPath';
-import { TurnedPhoto, type TurnedPhotoProps } from './TurnedPhoto';
+import { ScaledImage, type ScaledImageProps } from './ScaledImage';
 
 const DIAMETER = 112;
 const MAGNIFICATION = 3;
 
-interface MagnifierProps extends TurnedPhotoProps {
+interface MagnifierProps extends ScaledImageProps {
   /** In pixels of the upright photo. */
   corners: readonly Point[];
   cornerIndex: number;
@@ -36,7 +36,7 @@ export function Magnifier({
       className={`absolute top-2 overflow-hidden rounded-full bg-backdrop ${isOnRight ? 'right-2' : 'left-2'}`}
       style={{ width: DIAMETER, height: DIAMETER, pointerEvents: 'none' }}
     >
-      <TurnedPhoto {...photo} viewport={magnified} />
+      <ScaledImage {...photo} viewport={magnified} />
       <View className="absolute inset-0">
         <Svg width={DIAMETER} height={DIAMETER}>
           <Path

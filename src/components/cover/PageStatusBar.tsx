@@ -37,7 +37,7 @@ function SelectionStatus({
         <ThemedText variant="label" color="onBackdrop" numberOfLines={1}>
           {t(`cover.fields.${label}`)}
         </ThemedText>
-        <ThemedText variant="caption" color="onBackdropMuted" numberOfLines={1}>
+        <ThemedText variant="caption" color="onBackdropMuted">
           {t('cover.editor.selectedHint')}
         </ThemedText>
       </View>

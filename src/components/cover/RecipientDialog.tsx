@@ -7,6 +7,7 @@ import {
   fillRecipient,
   getMaxRecipientLength,
   needsRecipient,
+  normalizeWatermarkText,
 } from '../../services/redaction/watermarkText';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { TextField } from '../common/TextField';
@@ -28,7 +29,7 @@ export function RecipientDialog({
   const [isSubmitted, setIsSubmitted] = useState(false);
   const unprintableMessage = useUnprintableMessage(recipient);
   const maxLength = getMaxRecipientLength(template);
-  const isMissing = recipient.trim() === '' || needsRecipient(recipient);
+  const isMissing = normalizeWatermarkText(recipient) === '' || needsRecipient(recipient);
   const missingMessage = isSubmitted && isMissing ? t('cover.recipient.missing') : undefined;
 
   function submitRecipient(): void {

@@ -5,6 +5,7 @@ import { getHiddenBoxes } from '../../services/redaction/region';
 import { listSides } from '../../store/cover/coverJob';
 import { useServices } from '../useServices';
 import { useCoverStore } from '../useStores';
+import { waitForPaint } from './waitForPaint';
 
 export type CopyRendering =
   | { status: 'rendering' }
@@ -33,14 +34,13 @@ export function useFlattenedCopy(): CopyRendering {
   useEffect(() => {
     let isCurrent = true;
     async function renderCopy(): Promise<void> {
+      await waitForPaint();
       const font = await loadWatermarkFont();
       if (isCurrent) setResult({ request, copy: flattenCopy(skia, { ...request.content, font }) });
     }
-    // Drawing blocks the JavaScript thread, so the spinner is shown first.
-    const timer = setTimeout(() => renderCopy().catch(() => setResult({ request })));
+    renderCopy().catch(() => isCurrent && setResult({ request }));
     return () => {
       isCurrent = false;
-      clearTimeout(timer);
     };
   }, [request, skia, loadWatermarkFont]);
 

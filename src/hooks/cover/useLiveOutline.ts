@@ -7,6 +7,9 @@ import type { CameraControl } from '../camera/useCamera';
 import { useFrameLoop } from '../camera/useFrameLoop';
 import { useServices } from '../useServices';
 
+/** Decoding a full-size still blocks the JavaScript thread. The pause leaves it to the shutter. */
+const FRAME_PAUSE_MS = 400;
+
 export interface Outline {
   /** In pixels of the frame. */
   quad: Quad;
@@ -25,7 +28,9 @@ export function useLiveOutline(camera: CameraControl, isEnabled: boolean): Outli
     const detection = detectDocumentEdges(skia, image);
     image.dispose();
     const quad = await detection;
-    if (!signal.aborted) setLatest({ handle, outline: quad && { quad, frameSize } });
+    if (signal.aborted) return;
+    setLatest({ handle, outline: quad && { quad, frameSize } });
+    await new Promise((resolve) => setTimeout(resolve, FRAME_PAUSE_MS));
   }
   useFrameLoop(camera, findOutline, isEnabled);
 

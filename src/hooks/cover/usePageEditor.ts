@@ -29,7 +29,8 @@ export interface PageEditor {
   selected: PlacedRegion | undefined;
   isFull: boolean;
   zoom: Zoom;
-  setZoom: (zoom: Zoom) => void;
+  /** Takes a function, as several gesture events can arrive before a render. */
+  updateZoom: (getZoom: (zoom: Zoom) => Zoom) => void;
   /** Zooms in on the selected box, or back out. */
   toggleZoom: () => void;
   /** Toggles a suggestion's field, selects a drawn box, or with no region deselects. */
@@ -53,11 +54,14 @@ export function usePageEditor(name: SideName, crop: Crop): PageEditor {
   const selected = regions.find((region) => region.id === selectedId);
   const zoom = view.crop === crop ? view.zoom : NO_ZOOM;
   const pageCenter = getBoxCenter({ x: 0, y: 0, ...crop.size });
-  const setZoom = (nextZoom: Zoom): void => setView({ crop, zoom: nextZoom });
+
+  function updateZoom(getZoom: (zoom: Zoom) => Zoom): void {
+    setView((last) => ({ crop, zoom: getZoom(last.crop === crop ? last.zoom : NO_ZOOM) }));
+  }
 
   function toggleZoom(): void {
     const center = selected ? getBoxCenter(selected.box) : pageCenter;
-    setZoom(zoom.factor > 1 ? NO_ZOOM : { factor: BUTTON_ZOOM_FACTOR, center });
+    updateZoom(({ factor }) => (factor > 1 ? NO_ZOOM : { factor: BUTTON_ZOOM_FACTOR, center }));
   }
 
   function tapRegion(region: PlacedRegion | undefined): void {
@@ -75,7 +79,7 @@ export function usePageEditor(name: SideName, crop: Crop): PageEditor {
 
   function addCenteredBox(): void {
     const { width, height } = NEW_BOX_SIZE;
-    setZoom(NO_ZOOM);
+    updateZoom(() => NO_ZOOM);
     drawBox({ x: pageCenter.x - width / 2, y: pageCenter.y - height / 2, width, height });
   }
 
@@ -97,7 +101,7 @@ export function usePageEditor(name: SideName, crop: Crop): PageEditor {
     selected,
     isFull: countFreeRegions(allRegions, name) <= 0,
     zoom,
-    setZoom,
+    updateZoom,
     toggleZoom,
     tapRegion,
     drawBox,

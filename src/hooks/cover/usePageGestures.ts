@@ -1,22 +1,21 @@
-import { useState } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
-import type { Box, Point } from '../../services/imaging/geometry';
-import { findItemAt, getDraggedBox, startBoxDrag } from '../../services/redaction/boxDrag';
+import type { Box } from '../../services/imaging/geometry';
+import { findRegionAt, getDraggedBox, startBoxDrag } from '../../services/redaction/boxDrag';
 import {
+  applyZoomChange,
   getViewport,
   toImagePoint,
-  zoomAround,
   type ViewFrame,
   type Viewport,
-  type Zoom,
+  type ZoomChange,
 } from '../../services/redaction/viewport';
 import { useDragGesture, type Drag } from './useDragGesture';
 import type { PageEditor } from './usePageEditor';
 
 /** How far from a box or a corner, in dp, a finger still hits it. */
-const TAP_REACH = 10;
-const GRAB_REACH = 24;
+const TAP_TOLERANCE = 10;
+const DRAG_TOLERANCE = 24;
 
 /** The box under the finger: the selected one, or else a new one. */
 export interface DraggedBox {
@@ -35,8 +34,8 @@ export function usePageGestures(editor: PageEditor, frame: ViewFrame): PageGestu
   const viewport = getViewport(frame, editor.zoom);
 
   function resolveDrag({ start, end }: Drag): DraggedBox {
-    const grip = toImagePoint(viewport, start);
-    const boxDrag = startBoxDrag(grip, editor.selected?.box, GRAB_REACH / viewport.scale);
+    const startPoint = toImagePoint(viewport, start);
+    const boxDrag = startBoxDrag(startPoint, editor.selected?.box, DRAG_TOLERANCE / viewport.scale);
     const box = getDraggedBox(boxDrag, toImagePoint(viewport, end), frame.imageSize);
     return { box, isSelected: boxDrag.kind !== 'draw' };
   }
@@ -56,39 +55,34 @@ export function usePageGestures(editor: PageEditor, frame: ViewFrame): PageGestu
     .runOnJS(true)
     .onStart((event) => {
       const point = toImagePoint(viewport, event);
-      editor.tapRegion(findItemAt(editor.regions, point, TAP_REACH / viewport.scale));
+      editor.tapRegion(findRegionAt(editor.regions, point, TAP_TOLERANCE / viewport.scale));
     });
 
-  const [pinchTracker] = useState(createPinchTracker);
+  function changeZoom(change: ZoomChange): void {
+    editor.updateZoom((zoom) => applyZoomChange(frame, zoom, change));
+  }
+
   const pinch = Gesture.Pinch()
     .withTestId('page-pinch')
     .runOnJS(true)
-    .onStart(({ focalX, focalY }) => {
-      cancelDrag();
-      pinchTracker.setStart(editor.zoom.factor, toImagePoint(viewport, { x: focalX, y: focalY }));
-    })
-    .onUpdate(({ scale, focalX, focalY, numberOfPointers }) => {
-      // When one finger lifts, the focal point jumps to the other.
-      if (numberOfPointers === 2) {
-        editor.setZoom(pinchTracker.getZoom(frame, scale, { x: focalX, y: focalY }));
-      }
+    .onStart(cancelDrag)
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      const focalPoint = { x: focalX, y: focalY };
+      changeZoom({ scale: scaleChange, from: focalPoint, to: focalPoint });
     });
 
-  const gesture = Gesture.Simultaneous(pinch, Gesture.Race(pan, tap));
-  return { gesture, viewport, dragged: drag && resolveDrag(drag) };
-}
+  // A pinch does not start until the distance between the fingers changes.
+  const twoFingerPan = Gesture.Pan()
+    .withTestId('page-pan')
+    .runOnJS(true)
+    .minPointers(2)
+    .averageTouches(true)
+    .onStart(cancelDrag)
+    .onChange(({ x, y, changeX, changeY }) =>
+      changeZoom({ scale: 1, from: { x, y }, to: { x: x + changeX, y: y + changeY } }),
+    );
 
-/** Keeps the page point that was between the fingers at the start between them. */
-function createPinchTracker(): {
-  setStart: (factor: number, pagePoint: Point) => void;
-  getZoom: (frame: ViewFrame, scale: number, focalPoint: Point) => Zoom;
-} {
-  let start = { factor: 1, pagePoint: { x: 0, y: 0 } };
-  return {
-    setStart(factor, pagePoint) {
-      start = { factor, pagePoint };
-    },
-    getZoom: (frame, scale, focalPoint) =>
-      zoomAround(frame, start.factor * scale, start.pagePoint, focalPoint),
-  };
+  // Android counts any short touch as a tap, also one of two fingers, unless a gesture cancels it.
+  const gesture = Gesture.Race(Gesture.Simultaneous(pinch, twoFingerPan, pan), tap);
+  return { gesture, viewport, dragged: drag && resolveDrag(drag) };
 }

@@ -5,6 +5,7 @@ import { PhotoError, type PhotoProblem } from '../../services/redaction/photoLim
 import type { SideName } from '../../services/redaction/region';
 import { useServices } from '../useServices';
 import { useCoverStore } from '../useStores';
+import { waitForPaint } from './waitForPaint';
 
 /** `unavailable`: the camera or the picker gave no file. */
 export type ImportProblem = PhotoProblem | 'unavailable';
@@ -32,6 +33,7 @@ export function usePhotoImport(sideName: SideName): PhotoImport {
     setIsBusy(true);
     try {
       const bytes = await getBytes();
+      await waitForPaint();
       if (!bytes || !navigation.isFocused()) return;
       await draftPhoto(sideName, bytes);
       if (navigation.isFocused()) navigation.navigate('CoverCrop');

@@ -29,7 +29,7 @@ export const cover = {
       body: 'The limit is {{megapixels}} megapixels. Choose a smaller photo.',
     },
     unavailable: {
-      title: 'The photo did not arrive',
+      title: 'The photo could not be loaded',
       body: 'Try again. If the photo is stored in the cloud, download it to this device first.',
     },
     workKept: 'Your work so far is kept.',
@@ -73,7 +73,7 @@ export const cover = {
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     hint: 'Tap a detail to hide it, or drag to draw a box',
-    selectedHint: 'Drag it to move, or a corner to resize',
+    selectedHint: 'Drag to move or resize',
     deleteBox: 'Delete box',
     limitReached: 'A side can have {{limit}} boxes. Delete one to draw another',
     detecting: 'Looking for details… You can already draw',
@@ -119,7 +119,7 @@ export const cover = {
     },
     failed: { front: 'No suggestions for the front', back: 'No suggestions for the back' },
     checkYourself:
-      'Nothing there was hidden for you. Cover the rows with <<<, the card access number and your signature.',
+      'Nothing on that side was hidden automatically. Cover the rows with <<<, the card access number and your signature.',
     retry: 'Look again',
     exposed: {
       title: 'A hidden detail can still be read',

@@ -31,7 +31,7 @@ export const cover: typeof english = {
       body: 'El límite es de {{megapixels}} megapíxeles. Elige una foto más pequeña.',
     },
     unavailable: {
-      title: 'La foto no ha llegado',
+      title: 'No se pudo obtener la foto',
       body: 'Reinténtalo. Si la foto está en la nube, descárgala antes en este dispositivo.',
     },
     workKept: 'Lo que llevas hecho se conserva.',
@@ -74,8 +74,8 @@ export const cover: typeof english = {
     crop: 'Recortar, girar o repetir',
     zoomIn: 'Ampliar',
     zoomOut: 'Reducir',
-    hint: 'Toca un dato para ocultarlo o arrastra para tapar',
-    selectedHint: 'Arrástralo o tira de una esquina',
+    hint: 'Toca un dato o arrastra para tapar',
+    selectedHint: 'Arrastra y ajústalo',
     deleteBox: 'Eliminar recuadro',
     limitReached: 'Caben {{limit}} recuadros por cara. Elimina uno para dibujar otro',
     detecting: 'Buscando datos… Ya puedes dibujar',
@@ -121,7 +121,7 @@ export const cover: typeof english = {
     },
     failed: { front: 'Sin sugerencias para el anverso', back: 'Sin sugerencias para el reverso' },
     checkYourself:
-      'Ahí no se ha ocultado nada por ti. Tapa las líneas con <<<, el número de acceso (CAN) y tu firma.',
+      'En esa cara no se ha ocultado nada automáticamente. Tapa las líneas con <<<, el número de acceso (CAN) y tu firma.',
     retry: 'Buscar de nuevo',
     exposed: {
       title: 'Un dato oculto aún se puede leer',
@@ -135,7 +135,7 @@ export const cover: typeof english = {
   watermark: {
     label: 'Marca de agua',
     template: 'Copia para: {{recipient}} – {{date}}',
-    unprintable: 'La marca de agua no puede imprimir: {{characters}}',
+    unprintable: 'La marca de agua no admite: {{characters}}',
   },
   recipient: {
     title: '¿Para quién es esta copia?',

@@ -8,6 +8,7 @@ import { ScreenLayout } from '../../components/common/ScreenLayout';
 import { ThemedText } from '../../components/common/ThemedText';
 import { CropCanvas } from '../../components/cover/CropCanvas';
 import { ToolButton } from '../../components/cover/ToolButton';
+import { waitForPaint } from '../../hooks/cover/waitForPaint';
 import { useCoverStore, useStores } from '../../hooks/useStores';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useResetStack } from '../../navigation/useResetStack';
@@ -30,14 +31,16 @@ export function CoverCropScreen(): ReactElement | null {
   const isFirstPhoto = sides.front === undefined;
   const isReplacement = origin !== 'side' && sides[sideName] !== undefined;
 
-  function openEditor(): void {
+  async function openEditor(): Promise<void> {
+    await waitForPaint();
     if (!navigation.isFocused()) return;
     acceptDraft();
     if (isFirstPhoto) resetStack([{ name: 'CoverEditor' }]);
     else navigation.popTo('CoverEditor');
   }
 
-  function captureBack(): void {
+  async function captureBack(): Promise<void> {
+    await waitForPaint();
     if (!navigation.isFocused()) return;
     acceptDraft();
     resetStack([{ name: 'CoverEditor' }, { name: 'CoverCapture', params: { sideName: 'back' } }]);

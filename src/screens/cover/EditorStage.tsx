@@ -21,7 +21,8 @@ export function EditorStage({ editor }: { editor: PageEditor }): ReactElement {
   const { isGreyscale, watermarkFont } = job;
   const page = job.sides[name]?.page;
   const text = normalizeWatermarkText(job.watermarkText);
-  const watermark = watermarkFont && { text, textWidth: measureText(watermarkFont, text) };
+  const watermark =
+    watermarkFont && text ? { text, textWidth: measureText(watermarkFont, text) } : undefined;
   const pageUri = useMemo(
     () => page && createPageUri(skia, page, isGreyscale),
     [skia, page, isGreyscale],

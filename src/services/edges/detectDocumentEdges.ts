@@ -1,5 +1,6 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
+import { yieldToEventLoop } from '../../crypto/yieldToEventLoop';
 import type { SkiaApi } from '../../ports/skia';
 import { clampValue, type Quad } from '../imaging/geometry';
 import { getImageSize, samplePixels, type RgbaPixels } from '../imaging/raster';
@@ -40,7 +41,7 @@ async function runInTimeSlices<Result>(steps: Generator<void, Result, void>): Pr
   for (let step = steps.next(); ; step = steps.next()) {
     if (step.done) return step.value;
     if (Date.now() - sliceStart < TIME_SLICE_MS) continue;
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     sliceStart = Date.now();
   }
 }

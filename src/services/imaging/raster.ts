@@ -100,7 +100,7 @@ export function encodeJpegDataUri(image: SkImage, quality: number): string {
 }
 
 /** Native Skia copies a view's whole buffer, whatever its offset and length. */
-function createData(skia: SkiaApi, bytes: Uint8Array): SkData {
+export function createData(skia: SkiaApi, bytes: Uint8Array): SkData {
   return skia.Data.fromBytes(bytes.length === bytes.buffer.byteLength ? bytes : bytes.slice());
 }
 

@@ -1,5 +1,5 @@
 import { PHOTO_SIZE } from '../../../test/support/coverFixtures';
-import { findItemAt, getDraggedBox, startBoxDrag } from './boxDrag';
+import { findRegionAt, getDraggedBox, startBoxDrag } from './boxDrag';
 
 const BOX = { x: 100, y: 100, width: 400, height: 100 };
 
@@ -28,11 +28,24 @@ test('a box smaller than a finger can still be moved from its middle', () => {
 test('a tap on overlapping boxes finds the smaller', () => {
   const small = { box: { x: 120, y: 120, width: 30, height: 30 } };
 
-  expect(findItemAt([{ box: BOX }, small], { x: 130, y: 130 }, 10)).toBe(small);
+  expect(findRegionAt([{ box: BOX }, small], { x: 130, y: 130 }, 10)).toBe(small);
 });
 
-test('a tap finds a box only within reach', () => {
-  const items = [{ box: BOX }];
+test.each([
+  ['a black box, not the readable text under it', 'mrz', false],
+  ['a drawn box, not the hidden field under it', 'drawn', true],
+])('a tap finds %s', (_, label, isHidden) => {
+  const covering = { box: BOX, label, isHidden: true };
+  const covered = { box: { x: 120, y: 120, width: 30, height: 30 }, label: 'name', isHidden };
 
-  expect([95, 85].map((x) => findItemAt(items, { x, y: 150 }, 10))).toEqual([items[0], undefined]);
+  expect(findRegionAt([covered, covering], { x: 130, y: 130 }, 10)).toBe(covering);
+});
+
+test('a tap finds a box only within the tolerance', () => {
+  const regions = [{ box: BOX }];
+
+  expect([95, 85].map((x) => findRegionAt(regions, { x, y: 150 }, 10))).toEqual([
+    regions[0],
+    undefined,
+  ]);
 });

@@ -8,15 +8,16 @@ import {
   type Point,
   type Size,
 } from '../imaging/geometry';
+import type { PlacedRegion } from './region';
 
 /** In page pixels, as is everything here. */
 const MIN_BOX_SIDE = 20;
 
-/** `grip` is where the finger went down. */
+/** `start` is where the finger went down. */
 export type BoxDrag =
-  | { kind: 'draw'; grip: Point }
-  | { kind: 'move'; grip: Point; box: Box }
-  | { kind: 'resize'; grip: Point; corner: Point; anchor: Point };
+  | { kind: 'draw'; start: Point }
+  | { kind: 'move'; start: Point; box: Box }
+  | { kind: 'resize'; start: Point; corner: Point; anchor: Point };
 
 function getDistanceToBox({ x, y }: Point, box: Box): number {
   return Math.hypot(
@@ -30,16 +31,32 @@ export function findNearestIndex(points: readonly Point[], target: Point): numbe
   return distances.indexOf(Math.min(...distances));
 }
 
-/** The smallest item under `point`, or else the nearest one within `reach`. */
-export function findItemAt<Item extends { box: Box }>(
-  items: readonly Item[],
+/** What a tap at `point` hits. A black box covers what is under it, and a drawn box is on top. */
+export function findRegionAt(
+  regions: readonly PlacedRegion[],
   point: Point,
-  reach: number,
-): Item | undefined {
-  return items
-    .map((item) => ({ item, distance: getDistanceToBox(point, item.box) }))
-    .filter(({ distance }) => distance <= reach)
-    .sort((a, b) => a.distance - b.distance || getArea(a.item.box) - getArea(b.item.box))[0]?.item;
+  tolerance: number,
+): PlacedRegion | undefined {
+  const hidden = regions.filter((region) => region.isHidden);
+  const drawn = hidden.filter((region) => region.label === 'drawn');
+  return (
+    findNearestRegion(drawn, point, 0) ??
+    findNearestRegion(hidden, point, 0) ??
+    findNearestRegion(regions, point, tolerance)
+  );
+}
+
+/** The smallest region under `point`, or else the nearest one within `tolerance`. */
+function findNearestRegion(
+  regions: readonly PlacedRegion[],
+  point: Point,
+  tolerance: number,
+): PlacedRegion | undefined {
+  return regions
+    .map((region) => ({ region, distance: getDistanceToBox(point, region.box) }))
+    .filter(({ distance }) => distance <= tolerance)
+    .sort((a, b) => a.distance - b.distance || getArea(a.region.box) - getArea(b.region.box))[0]
+    ?.region;
 }
 
 function getArea({ width, height }: Box): number {
@@ -47,27 +64,31 @@ function getArea({ width, height }: Box): number {
 }
 
 /** A drag from a corner of `selectedBox` resizes it, one from its body moves it, any other draws. */
-export function startBoxDrag(grip: Point, selectedBox: Box | undefined, reach: number): BoxDrag {
-  if (!selectedBox) return { kind: 'draw', grip };
+export function startBoxDrag(
+  start: Point,
+  selectedBox: Box | undefined,
+  tolerance: number,
+): BoxDrag {
+  if (!selectedBox) return { kind: 'draw', start };
   const corners = getBoxCorners(selectedBox);
-  const cornerIndex = findNearestIndex(corners, grip);
+  const cornerIndex = findNearestIndex(corners, start);
   const corner = corners[cornerIndex];
-  // On a small box the corners' reach would leave nowhere to move it from.
-  const centerDistance = getDistance(grip, getBoxCenter(selectedBox));
-  if (getDistance(grip, corner) <= Math.min(reach, centerDistance)) {
-    return { kind: 'resize', grip, corner, anchor: corners[(cornerIndex + 2) % 4] };
+  // On a small box the tolerance around the corners would leave no area from which to move it.
+  const centerDistance = getDistance(start, getBoxCenter(selectedBox));
+  if (getDistance(start, corner) <= Math.min(tolerance, centerDistance)) {
+    return { kind: 'resize', start, corner, anchor: corners[(cornerIndex + 2) % 4] };
   }
-  const isOnBox = getDistanceToBox(grip, selectedBox) <= reach / 2;
-  return isOnBox ? { kind: 'move', grip, box: selectedBox } : { kind: 'draw', grip };
+  const isOnBox = getDistanceToBox(start, selectedBox) <= tolerance / 2;
+  return isOnBox ? { kind: 'move', start, box: selectedBox } : { kind: 'draw', start };
 }
 
 export function getDraggedBox(drag: BoxDrag, point: Point, pageSize: Size): Box {
   const shift = ({ x, y }: Point): Point => ({
-    x: x + point.x - drag.grip.x,
-    y: y + point.y - drag.grip.y,
+    x: x + point.x - drag.start.x,
+    y: y + point.y - drag.start.y,
   });
   if (drag.kind === 'move') return fitBoxToPage({ ...drag.box, ...shift(drag.box) }, pageSize);
-  const corners = drag.kind === 'draw' ? [drag.grip, point] : [drag.anchor, shift(drag.corner)];
+  const corners = drag.kind === 'draw' ? [drag.start, point] : [drag.anchor, shift(drag.corner)];
   const cornersOnPage = corners.map(({ x, y }) => ({
     x: clampValue(x, 0, pageSize.width),
     y: clampValue(y, 0, pageSize.height),

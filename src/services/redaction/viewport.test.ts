@@ -1,5 +1,12 @@
 import { PHOTO_SIZE } from '../../../test/support/coverFixtures';
-import { getViewport, MAX_ZOOM, toImagePoint, toViewPoint, zoomAround } from './viewport';
+import {
+  applyZoomChange,
+  getViewport,
+  MAX_ZOOM,
+  NO_ZOOM,
+  toImagePoint,
+  toViewPoint,
+} from './viewport';
 
 const frame = { imageSize: PHOTO_SIZE, viewSize: { width: 420, height: 400 }, margin: 10 };
 
@@ -11,7 +18,8 @@ test('a pinch keeps the same image point between the fingers', () => {
   const focalPoint = { x: 150, y: 180 };
   const imagePoint = toImagePoint(getViewport(frame), focalPoint);
 
-  const viewport = getViewport(frame, zoomAround(frame, 4, imagePoint, focalPoint));
+  const change = { scale: 4, from: focalPoint, to: focalPoint };
+  const viewport = getViewport(frame, applyZoomChange(frame, NO_ZOOM, change));
 
   expect(toViewPoint(viewport, imagePoint)).toEqual(focalPoint);
 });
@@ -26,8 +34,9 @@ test('panning stops at the margin', () => {
 test('the zoom stays between 1 and its maximum', () => {
   const origin = { x: 0, y: 0 };
 
-  expect([0.1, 99].map((factor) => zoomAround(frame, factor, origin, origin).factor)).toEqual([
-    1,
-    MAX_ZOOM,
-  ]);
+  const factors = [0.1, 99].map(
+    (scale) => applyZoomChange(frame, NO_ZOOM, { scale, from: origin, to: origin }).factor,
+  );
+
+  expect(factors).toEqual([1, MAX_ZOOM]);
 });

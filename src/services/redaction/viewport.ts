@@ -51,20 +51,22 @@ export function getCoveringViewport(imageSize: Size, viewSize: Size): Viewport {
   };
 }
 
-/** The zoom of about `factor` that shows `imagePoint` at `viewPoint`, as under a pinch. */
-export function zoomAround(
-  frame: ViewFrame,
-  factor: number,
-  imagePoint: Point,
-  viewPoint: Point,
-): Zoom {
-  const clampedFactor = clampValue(factor, 1, MAX_ZOOM);
-  const scale = getViewport(frame).scale * clampedFactor;
+/** One step of a two-finger gesture: `scale` is applied around `from`, which then moves to `to`. */
+export interface ZoomChange {
+  scale: number;
+  from: Point;
+  to: Point;
+}
+
+export function applyZoomChange(frame: ViewFrame, zoom: Zoom, change: ZoomChange): Zoom {
+  const imagePoint = toImagePoint(getViewport(frame, zoom), change.from);
+  const factor = clampValue(zoom.factor * change.scale, 1, MAX_ZOOM);
+  const scale = getViewport(frame).scale * factor;
   const center = {
-    x: imagePoint.x + (frame.viewSize.width / 2 - viewPoint.x) / scale,
-    y: imagePoint.y + (frame.viewSize.height / 2 - viewPoint.y) / scale,
+    x: imagePoint.x + (frame.viewSize.width / 2 - change.to.x) / scale,
+    y: imagePoint.y + (frame.viewSize.height / 2 - change.to.y) / scale,
   };
-  return { factor: clampedFactor, center };
+  return { factor, center };
 }
 
 export function toViewPoint({ scale, x, y }: Viewport, point: Point): Point {

@@ -2,6 +2,7 @@ import type { SkCanvas, SkFont } from '@shopify/react-native-skia';
 
 import type { SkiaApi } from '../../ports/skia';
 import type { Point, Size } from '../imaging/geometry';
+import { createData } from '../imaging/raster';
 import { normalizeWatermarkText } from './watermarkText';
 
 /** Lengths are in page pixels. */
@@ -19,7 +20,7 @@ const MISSING_GLYPH_ID = 0;
 const ROW_SHIFT_RATIO = 0.38;
 
 export function createWatermarkFont(skia: SkiaApi, fontBytes: Uint8Array): SkFont {
-  const typeface = skia.Typeface.MakeFreeTypeFaceFromData(skia.Data.fromBytes(fontBytes));
+  const typeface = skia.Typeface.MakeFreeTypeFaceFromData(createData(skia, fontBytes));
   if (!typeface) throw new Error(`Font file of ${fontBytes.length} bytes is not a typeface`);
   return skia.Font(typeface, watermarkStyle.fontSize);
 }

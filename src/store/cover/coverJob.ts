@@ -31,6 +31,7 @@ export type Detection =
 export interface CoverSide {
   name: SideName;
   photo: SkImage;
+  photoUri: string;
   crop: Crop;
   page: SkImage;
   detection: Detection;

@@ -30,9 +30,8 @@ export interface SideActions {
 export function createSideActions(store: JobStore, { skia, textDetector }: Services): SideActions {
   const { getState, setState } = store;
 
-  function setDraft(draft: Omit<CropDraft, 'photoSize' | 'photoUri'>): void {
-    const photoUri = createPhotoUri(skia, draft.photo);
-    setState({ draft: { ...draft, photoSize: getImageSize(draft.photo), photoUri } });
+  function setDraft(draft: Omit<CropDraft, 'photoSize'>): void {
+    setState({ draft: { ...draft, photoSize: getImageSize(draft.photo) } });
   }
 
   function deleteSideRegions(sideName: SideName): void {
@@ -51,7 +50,7 @@ export function createSideActions(store: JobStore, { skia, textDetector }: Servi
         if (getState().jobId !== jobId) return;
         const quad = edges ?? getWholeImageQuad(photo);
         const origin = edges ? 'edges' : 'wholePhoto';
-        setDraft({ sideName, photo, quad, origin });
+        setDraft({ sideName, photo, photoUri: createPhotoUri(skia, photo), quad, origin });
       } finally {
         if (getState().draft?.photo !== photo) photo.dispose();
       }
@@ -59,7 +58,9 @@ export function createSideActions(store: JobStore, { skia, textDetector }: Servi
 
     draftSide(sideName) {
       const side = getState().sides[sideName];
-      if (side) setDraft({ sideName, photo: side.photo, quad: side.crop.quad, origin: 'side' });
+      if (!side) return;
+      const { photo, photoUri, crop } = side;
+      setDraft({ sideName, photo, photoUri, quad: crop.quad, origin: 'side' });
     },
 
     setDraftQuad(quad) {
@@ -70,9 +71,9 @@ export function createSideActions(store: JobStore, { skia, textDetector }: Servi
     acceptDraft() {
       const { draft, sides } = getState();
       if (!draft) return;
-      const { sideName: name, photo, photoSize, quad } = draft;
+      const { sideName: name, photo, photoUri, photoSize, quad } = draft;
       const crop = createCrop(quad, photoSize);
-      const side = { name, photo, crop, page: renderPage(skia, photo, crop) };
+      const side = { name, photo, photoUri, crop, page: renderPage(skia, photo, crop) };
       const previous = sides[name]?.photo === photo ? sides[name] : undefined;
       if (!previous) deleteSideRegions(name);
       if (previous && haveSameCorners(previous.crop.quad, quad)) {
