@@ -17,7 +17,7 @@ import type { LogChange, ValidationLog } from './validationLog';
 import {
   getIdIndexName,
   getRequestIndexName,
-  hasIndexes,
+  hasCurrentIndexes,
   PENDING_INDEX_NAME,
   readEntry,
   readIndexedRows,
@@ -66,7 +66,7 @@ export function createValidationLog(dependencies: LogDependencies): ValidationLo
 
   async function runWithStore<Result>(operate: (store: KeyValueStore) => Result): Promise<Result> {
     const store = await openStore();
-    if (!hasIndexes(store)) rebuildIndexes(store);
+    if (!hasCurrentIndexes(store)) rebuildIndexes(store);
     try {
       return operate(store);
     } catch (error) {

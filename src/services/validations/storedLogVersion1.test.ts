@@ -3,6 +3,7 @@ import fixture from '../../../test/fixtures/storedLogVersion1.json';
 import { createTestLog } from '../../../test/support/createTestLog';
 import { createMemoryDisk } from '../../../test/support/memoryDisk';
 import { readAppLockSetting } from '../settings/appLockSetting';
+import { parseLogEntry } from './logEntry';
 
 const expectedRows = fixture.expectedRows.map(({ schemaVersion, ...fields }) => fields);
 
@@ -27,6 +28,34 @@ test('a new row joins the version 1 rows', async () => {
   const { validationLog } = openFixture();
   await validationLog.addValidation({ type: 'cover', status: 'completed' });
   expect((await validationLog.listPage({ type: 'cover', limit: 100 })).entries).toHaveLength(2);
+});
+
+// These enumerations are shared with code outside the log, where a rename looks harmless.
+test.each(
+  Object.entries({
+    status: ['pending', 'completed', 'refused', 'failed', 'expired'],
+    deliveryPhase: ['queued', 'sending'],
+    failureReason: [
+      'tampered',
+      'face_mismatch',
+      'rejected',
+      'redirected',
+      'unreachable',
+      'not_sent',
+      'delivery_unknown',
+    ],
+    documentKind: ['national_id', 'passport', 'other'],
+    passiveAuth: ['genuine', 'unknown_issuer', 'tampered'],
+    chipAuthenticity: ['passed', 'not_supported', 'incomplete', 'failed'],
+    evidenceSent: [['sod', 'dg1', 'dg15', 'active_auth_signature']],
+    exportFormat: ['jpeg', 'pdf'],
+  }),
+)('every version 1 value of %s is readable', (fieldName, values) => {
+  const [row] = fixture.expectedRows;
+  const entries = values.map((value) =>
+    parseLogEntry(row.locator, JSON.stringify({ ...row, [fieldName]: value })),
+  );
+  expect(entries.map((entry) => entry.validation?.[fieldName])).toEqual(values);
 });
 
 test('the version 1 app lock setting is kept', () => {

@@ -4,7 +4,12 @@ import { hex, utf8 } from '@scure/base';
 import type { KeyValueStore } from '../../ports/secureStorage';
 import { appendToIndex, INDEX_KEY_PREFIX, iterateIndex, removeFromIndex } from './locatorIndex';
 import { parseLogEntry, type LogEntry } from './logEntry';
-import { validationTypes, type Validation, type ValidationType } from './validation';
+import {
+  VALIDATION_SCHEMA_VERSION,
+  validationTypes,
+  type Validation,
+  type ValidationType,
+} from './validation';
 
 /**
  * The stored layout: one `row/<locator>` value per row, and indexes derived from the rows.
@@ -12,7 +17,8 @@ import { validationTypes, type Validation, type ValidationType } from './validat
  * change leaves only locators without a row, which readers skip.
  */
 const ROW_KEY_PREFIX = 'row/';
-const INDEXED_MARKER_KEY = 'indexed';
+/** Holds the schema version that built the indexes, so an upgrade or downgrade rebuilds them. */
+const INDEX_VERSION_KEY = 'indexVersion';
 export const PENDING_INDEX_NAME = 'pending';
 
 export function getTypeIndexName(type?: ValidationType): string {
@@ -43,9 +49,9 @@ export function readEntry(store: KeyValueStore, locator: string): LogEntry | und
   return storedValue === undefined ? undefined : parseLogEntry(locator, storedValue);
 }
 
-/** The readable rows of an index, newest first. */
+/** The readable rows of an index, newest first. A retried update may have indexed a row twice. */
 export function readIndexedRows(store: KeyValueStore, indexName: string): Validation[] {
-  return Array.from(iterateIndex(store, indexName)).flatMap((locator) => {
+  return [...new Set(iterateIndex(store, indexName))].flatMap((locator) => {
     const entry = readEntry(store, locator);
     return entry?.kind === 'readable' ? [entry.validation] : [];
   });
@@ -72,18 +78,21 @@ export function removeRow(store: KeyValueStore, entry: LogEntry): void {
   for (const name of names) removeFromIndex(store, name, entry.locator);
 }
 
+function listRowLocators(store: KeyValueStore): string[] {
+  const rowKeys = store.listKeys().filter((key) => key.startsWith(ROW_KEY_PREFIX));
+  return rowKeys.map((key) => key.slice(ROW_KEY_PREFIX.length));
+}
+
 function getCreationTime(entry: LogEntry): number {
   return entry.kind === 'readable' ? Date.parse(entry.validation.createdAt) : 0;
 }
 
 export function rebuildIndexes(store: KeyValueStore): void {
-  store.removeValue(INDEXED_MARKER_KEY);
-  const keys = store.listKeys();
-  const entries = keys
-    .filter((key) => key.startsWith(ROW_KEY_PREFIX))
-    .flatMap((key) => readEntry(store, key.slice(ROW_KEY_PREFIX.length)) ?? [])
+  store.removeValue(INDEX_VERSION_KEY);
+  const entries = listRowLocators(store)
+    .flatMap((locator) => readEntry(store, locator) ?? [])
     .sort((first, second) => getCreationTime(first) - getCreationTime(second));
-  for (const key of keys) {
+  for (const key of store.listKeys()) {
     if (key.startsWith(INDEX_KEY_PREFIX)) store.removeValue(key);
   }
   for (const entry of entries) {
@@ -91,10 +100,12 @@ export function rebuildIndexes(store: KeyValueStore): void {
       entry.kind === 'readable' ? listIndexNames(entry.validation) : [getTypeIndexName()];
     for (const name of names) appendToIndex(store, name, entry.locator);
   }
-  store.setValue(INDEXED_MARKER_KEY, 'true');
+  store.setValue(INDEX_VERSION_KEY, String(VALIDATION_SCHEMA_VERSION));
 }
 
-/** False for a new store, and for one whose indexes were lost or only partly rebuilt. */
-export function hasIndexes(store: KeyValueStore): boolean {
-  return store.getValue(INDEXED_MARKER_KEY) !== undefined;
+/** False for a new store, an interrupted rebuild, another version's indexes or a lost main index. */
+export function hasCurrentIndexes(store: KeyValueStore): boolean {
+  if (store.getValue(INDEX_VERSION_KEY) !== String(VALIDATION_SCHEMA_VERSION)) return false;
+  const hasMainIndex = store.getValue(INDEX_KEY_PREFIX + getTypeIndexName()) !== undefined;
+  return hasMainIndex || listRowLocators(store).length === 0;
 }
