@@ -20,8 +20,8 @@ export function LogSection({ standIns: { log }, stores }: SectionProps): ReactEl
     return log.addSampleRows(10_000);
   }
 
-  function restartAfter(damage: () => void): Promise<void> {
-    damage();
+  function restartAfter(injectFault: () => void): Promise<void> {
+    injectFault();
     return reloadAppAsync();
   }
 

@@ -9,7 +9,7 @@ import {
   forbidNetworkGlobals,
   getPostedUrls,
   killAndLaunch,
-  plantCacheFile,
+  writeCachedPhoto,
 } from './flowEndings';
 
 forbidNetworkGlobals();
@@ -17,7 +17,7 @@ forbidNetworkGlobals();
 async function reachEditor() {
   const app = await renderApp();
   await openEditor(app);
-  plantCacheFile(app);
+  writeCachedPhoto(app);
   return app;
 }
 

@@ -23,7 +23,7 @@ export function forbidNetworkGlobals() {
 }
 
 /** Leaves a photo in the cache, as a library does when its caller is interrupted. */
-export function plantCacheFile(app: RenderedApp) {
+export function writeCachedPhoto(app: RenderedApp) {
   app.log.files.set(`${CACHE_DIRECTORY_URI}Camera/still.jpg`, getSpecimenPortrait('jpeg'));
   expect(scanDisk(app)).not.toEqual([]);
 }

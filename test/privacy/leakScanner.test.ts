@@ -20,7 +20,7 @@ test.each([
   ['chip bytes', 'as hexadecimal', hex.encode(dataGroups.get(1))],
   ['chip bytes', 'as a number array', JSON.stringify([...dataGroups.get(2)])],
   ['image', 'as a data URI', `data:image/jpeg;base64,${base64.encode(jpegHeader)}`],
-])('the scanner finds a planted %s %s', async (kind, _, businessName) => {
+])('the scanner finds a stored %s %s', async (kind, _, businessName) => {
   const log = createTestLog();
   await log.validationLog.addValidation({ type: 'verify', status: 'refused', businessName });
   expect(scanLog(log)).toContainEqual(expect.stringContaining(`${kind} in store/`));
@@ -39,6 +39,11 @@ test('the scanner finds a photo in the cache and a number in an export’s name'
 test('the scanner finds chip data nested in a store', () => {
   const stores = { chip: { getState: () => ({ read: { files: new Map([[1, sod]]) } }) } };
   expect(scanMemory({ stores })).toEqual(['chip bytes in chip.read.files.1']);
+});
+
+test('the scanner does not walk the WebAssembly heap behind a Skia object', () => {
+  const typeface = { CanvasKit: { HEAPU8: sod } };
+  expect(scanMemory({ stores: { cover: { getState: () => ({ typeface }) } } })).toEqual([]);
 });
 
 test('the last 4 characters of the number are not a leak', async () => {

@@ -39,7 +39,7 @@ const chipFiles = ['idCard', 'passport', 'alteredDg1']
     ...[...dataGroups].map(([number, file]) => (number === 2 ? skipJpegTables(file) : file)),
   ]);
 
-const needlesByKind = {
+const patternsByKind = {
   'birth date': [
     specimenHolder.birthDate,
     '1990-03-14',
@@ -60,8 +60,8 @@ const needlesByKind = {
 
 export function findLeaks(location: string, content: string | Uint8Array): string[] {
   const text = typeof content === 'string' ? content : Buffer.from(content).toString('latin1');
-  return Object.entries(needlesByKind)
-    .filter(([, needles]) => needles.some((needle) => text.includes(needle)))
+  return Object.entries(patternsByKind)
+    .filter(([, patterns]) => patterns.some((pattern) => text.includes(pattern)))
     .map(([kind]) => `${kind} in ${location}`);
 }
 

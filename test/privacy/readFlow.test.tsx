@@ -10,7 +10,7 @@ import {
   forbidNetworkGlobals,
   getPostedUrls,
   killAndLaunch,
-  plantCacheFile,
+  writeCachedPhoto,
 } from './flowEndings';
 
 forbidNetworkGlobals();
@@ -18,7 +18,7 @@ forbidNetworkGlobals();
 async function startRead(chipScenario = {}) {
   const app = await renderApp({ prepare: ({ chip }) => chip.scenario.setState(chipScenario) });
   await pressButton(/Read my chip/);
-  plantCacheFile(app);
+  writeCachedPhoto(app);
   return app;
 }
 

@@ -15,7 +15,7 @@ import {
   forbidNetworkGlobals,
   getPostedUrls,
   killAndLaunch,
-  plantCacheFile,
+  writeCachedPhoto,
 } from './flowEndings';
 import { findLeaks } from './leakScanner';
 
@@ -27,7 +27,7 @@ const request = { callbackUrl, claims: Object.values(sampleClaims) };
 async function reachConsentWithSelfie() {
   const app = await renderApp();
   await reachConsent(app, request);
-  plantCacheFile(app);
+  writeCachedPhoto(app);
   return app;
 }
 
@@ -59,7 +59,7 @@ test('a tampered chip posts nothing and leaves no document data', async () => {
     prepare: ({ chip }) => chip.scenario.setState({ document: 'alteredDg1' }),
   });
   await readCardForRequest(app, request);
-  plantCacheFile(app);
+  writeCachedPhoto(app);
   await finishAt('This document cannot be used');
   await expectNoLeak(app);
   expect(getPostedUrls(app)).toEqual([]);
@@ -70,7 +70,7 @@ test('three failed selfies leave no face or document data', async () => {
     prepare: ({ face }) => face.scenario.setState({ subject: 'other_person' }),
   });
   await readCardForRequest(app, request);
-  plantCacheFile(app);
+  writeCachedPhoto(app);
   await pressButton('Try again');
   await pressButton('Try again');
   await finishAt('We could not confirm it is you');

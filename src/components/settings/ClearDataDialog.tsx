@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { useSettingsStore } from '../../hooks/useStores';
@@ -16,6 +17,8 @@ interface ClearDataDialogProps {
 /** Confirms, authenticates when the app lock is on, and then deletes all data. */
 export function ClearDataDialog({ onCleared, ...props }: ClearDataDialogProps): ReactElement {
   const clearAllData = useSettingsStore((state) => state.clearAllData);
+  // A link can open a request over this screen, and a dialog would stay on top of it.
+  const isFocused = useIsFocused();
   const [outcome, setOutcome] = useState<ActionOutcome>();
 
   async function handleConfirm(): Promise<void> {
@@ -27,7 +30,7 @@ export function ClearDataDialog({ onCleared, ...props }: ClearDataDialogProps): 
   return (
     <ConfirmDialog
       {...props}
-      isVisible
+      isVisible={isFocused}
       icon="trash-can-outline"
       tone="danger"
       onConfirm={handleConfirm}

@@ -13,7 +13,7 @@ export function ClearDataSetting(): ReactElement {
   const { t } = useTranslation();
   const [step, setStep] = useState<'idle' | 'confirming' | 'cleared'>('idle');
   useAnnouncement(step === 'cleared' ? t('settings.clear.done') : undefined);
-  // The notice would be untrue after the next flow, and a link can open over the dialog.
+  // The notice would be untrue after the next flow.
   useFocusEffect(useCallback(() => () => setStep('idle'), []));
 
   return (

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,11 +16,13 @@ interface DeleteEntryDialogProps {
 
 export function DeleteEntryDialog({ onDelete, ...props }: DeleteEntryDialogProps): ReactElement {
   const { t } = useTranslation();
+  // A link can open a request over this screen, and a dialog would stay on top of it.
+  const isFocused = useIsFocused();
   const [hasFailed, setHasFailed] = useState(false);
   return (
     <ConfirmDialog
       {...props}
-      isVisible
+      isVisible={isFocused}
       icon="trash-can-outline"
       tone="danger"
       confirmLabel={t('validations.deletion.confirm')}

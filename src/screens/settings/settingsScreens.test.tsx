@@ -58,6 +58,16 @@ test('the trust list is searched by country name', async () => {
 });
 
 test.each([
+  ['is loading', () => new Promise(() => {}), 'Loading'],
+  ['fails to load', () => Promise.reject(new Error('Corrupt')), 'This page could not be loaded'],
+])('a trust list that %s says so', async (_, getSummary, expectedText) => {
+  const { services } = await openSettings();
+  jest.spyOn(services.trustStore, 'getSummary').mockImplementation(getSummary);
+  await pressButton(/Trust list/);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each([
   [364, 0],
   [366, 1],
 ])('a trust list of %i days has %i age warnings', async (ageInDays, warningCount) => {

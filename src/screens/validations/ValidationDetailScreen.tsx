@@ -12,18 +12,16 @@ import { useIsLocked } from '../../hooks/privacy/useIsLocked';
 import { useServices } from '../../hooks/useServices';
 import { useValidation } from '../../hooks/validations/useValidation';
 import { useAppNavigation, useRouteParams } from '../../navigation/useAppNavigation';
-import { useResetStack } from '../../navigation/useResetStack';
 
 export function ValidationDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useRouteParams<'ValidationDetail'>();
   const navigation = useAppNavigation();
-  const resetStack = useResetStack();
   const { validationLog } = useServices();
   const [state, reloadValidation] = useValidation(id);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const canDelete = !useIsLocked() && state.status === 'ready';
-  const showList = (): void => resetStack([], 'Validations');
+  const showList = (): void => navigation.popTo('Tabs', { screen: 'Validations' });
 
   const deleteButton = (
     <PillButton

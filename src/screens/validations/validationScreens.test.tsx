@@ -4,6 +4,7 @@ import { getSampleDraft } from '../../../dev/specimens/sampleValidations';
 import { typeInField } from '../../../test/support/chipSteps';
 import { addRow, EMPTY_LOG_TEXT, leaveAndReturn, openTab } from '../../../test/support/logSteps';
 import { pressButton, pressControl, renderApp, setScenario } from '../../../test/support/renderApp';
+import { openRequest } from '../../../test/support/verifySteps';
 import { formatLocator } from '../../services/validations/locator';
 
 const coverDraft = { type: 'cover', status: 'completed' };
@@ -98,13 +99,28 @@ describe('list', () => {
     await pressButton('Delete entry');
     expect(listTexts(/^(Hotel Mirador|Damaged entry)$/)).toEqual(['Hotel Mirador']);
   });
+
+  test('a dialog does not stay above a request that a link opens', async () => {
+    const app = await renderApp({ prepare: ({ log }) => log.addUnreadableRow('{') });
+    await openTab('Validations');
+    await pressButton(/Damaged entry/);
+    await openRequest(app);
+    expect(screen.queryByText('Delete entry', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('a log that is still opening says so', async () => {
+    const app = await renderApp();
+    jest.spyOn(app.services.validationLog, 'listPage').mockReturnValue(new Promise(() => {}));
+    await openTab('Validations');
+    expect(screen.getByText('Opening your validations')).toBeOnTheScreen();
+  });
 });
 
 describe('storage that does not open', () => {
-  async function relaunchAfter(damage) {
+  async function relaunchAfter(injectFault) {
     const { app } = await openList(hotelDraft);
     screen.unmount();
-    damage(app.log);
+    injectFault(app.log);
     const relaunchedApp = await renderApp({ host: app.host });
     await openTab('Validations');
     return relaunchedApp;
@@ -114,6 +130,16 @@ describe('storage that does not open', () => {
     const app = await relaunchAfter((log) => log.requestKeystoreFailure());
     expect(screen.getByText('Your log could not be opened')).toBeOnTheScreen();
     await setScenario(app.log, { isKeystoreFailing: false });
+    await pressButton('Try again');
+    expect(screen.getByText('Hotel Mirador')).toBeOnTheScreen();
+  });
+
+  test('Try again shows the rows after a file error', async () => {
+    const app = await renderApp();
+    await addRow(app, hotelDraft);
+    jest.spyOn(app.services.validationLog, 'listPage').mockRejectedValueOnce(new Error('ENOSPC'));
+    await openTab('Validations');
+    expect(screen.getByText('Your log could not be read')).toBeOnTheScreen();
     await pressButton('Try again');
     expect(screen.getByText('Hotel Mirador')).toBeOnTheScreen();
   });
@@ -177,6 +203,16 @@ describe('detail', () => {
     await pressButton('Delete');
     await pressButton('Cancel');
     expect(await app.services.validationLog.getValidation(row.id)).toEqual(row);
+  });
+
+  test('a deletion returns to the same list, and so keeps its scroll position', async () => {
+    await openList(coverDraft, hotelDraft);
+    const searchField = screen.getByLabelText('Search by locator');
+    await pressButton(/Hotel Mirador/);
+    await pressButton('Delete');
+    await pressButton('Delete entry');
+    expect(searchField).toBeOnTheScreen();
+    expect(listTexts(/^(Hotel Mirador|Covered copy)$/)).toEqual(['Covered copy']);
   });
 
   test('a deletion that fails is reported', async () => {

@@ -14,6 +14,23 @@ export function callLogStandIn(app: AppDriver, methodName: string, argument?: un
   );
 }
 
+/** Makes every later call of a service's method stay pending or reject. */
+export function stubService(
+  app: AppDriver,
+  methodPath: `${string}.${string}`,
+  outcome: 'pending' | 'rejected',
+) {
+  return app.page.evaluate(
+    ([serviceName, methodName, result]) => {
+      window.sigilo.standIns.services[serviceName][methodName] = () =>
+        result === 'pending'
+          ? new Promise(() => {})
+          : Promise.reject(new Error('Simulated failure'));
+    },
+    [...methodPath.split('.'), outcome],
+  );
+}
+
 /** Adds four rows six days ago and a full set of samples today. */
 export async function addRowsOnTwoDays(app: AppDriver) {
   await app.setScenario('device', { clockOffsetMs: -6 * DAY_MS });

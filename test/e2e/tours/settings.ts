@@ -1,4 +1,4 @@
-import { openTab, sendToBackgroundAndBack } from '../support/logSteps';
+import { openTab, sendToBackgroundAndBack, stubService } from '../support/logSteps';
 import type { Tour } from '../support/tour';
 
 export const tours: Record<string, Tour> = {
@@ -8,6 +8,11 @@ export const tours: Record<string, Tour> = {
     await capture('main');
     await app.pressButton(app.t('settings.clear.title'));
     await capture('clear');
+    await app.setScenario('log', { areWritesFailing: true });
+    await app.pressButton(app.t('settings.clear.confirm'));
+    await app.getText(app.t('settings.lock.not_saved.title')).waitFor();
+    await capture('clear-failed');
+    await app.setScenario('log', { areWritesFailing: false });
     await app.pressButton(app.t('settings.clear.confirm'));
     await app.getText(app.t('settings.clear.done')).waitFor();
     await capture('cleared');
@@ -35,6 +40,19 @@ export const tours: Record<string, Tour> = {
     await capture('licence-text');
   },
 
+  async loading(app, capture) {
+    await openTab(app, 'Settings');
+    await stubService(app, 'trustStore.getSummary', 'pending');
+    await app.pressButton(app.t('settings.trustList.title'));
+    await app.getText(app.t('settings.loading')).waitFor();
+    await capture('loading');
+    await app.pressButton(app.t('common.back'));
+    await stubService(app, 'trustStore.getSummary', 'rejected');
+    await app.pressButton(app.t('settings.trustList.title'));
+    await app.getText(app.t('settings.loadFailed.title')).waitFor();
+    await capture('load-failed');
+  },
+
   async 'app lock'(app, capture) {
     const lockSwitch = app.getControl('switch', app.t('settings.appLock.title'));
     await openTab(app, 'Settings');
@@ -54,5 +72,9 @@ export const tours: Record<string, Tour> = {
       await app.getText(app.t(`settings.lock.${authenticationOutcome}.title`)).waitFor();
       await capture(`lock-${authenticationOutcome}`);
     }
+    await stubService(app, 'deviceAuthenticator.authenticate', 'pending');
+    await sendToBackgroundAndBack(app);
+    await app.getText(app.t('settings.lock.locked.title')).waitFor();
+    await capture('lock-prompt');
   },
 };

@@ -1,4 +1,4 @@
-import { addRowsOnTwoDays, callLogStandIn, openTab } from '../support/logSteps';
+import { addRowsOnTwoDays, callLogStandIn, openTab, stubService } from '../support/logSteps';
 import type { Tour } from '../support/tour';
 
 export const tours: Record<string, Tour> = {
@@ -43,6 +43,18 @@ export const tours: Record<string, Tour> = {
     await app.page.evaluate(() => window.sigilo.standIns.services.validationLog.clearLog());
     await app.getText(app.t('validations.missing.title')).waitFor();
     await capture('detail-deleted');
+  },
+
+  async loading(app, capture) {
+    await stubService(app, 'validationLog.listPage', 'pending');
+    await openTab(app, 'Validations');
+    await app.getText(app.t('validations.loading')).waitFor();
+    await capture('loading');
+    await stubService(app, 'validationLog.listPage', 'rejected');
+    await openTab(app, 'Home');
+    await openTab(app, 'Validations');
+    await app.getText(app.t('validations.failures.file_error.title')).waitFor();
+    await capture('file-error');
   },
 
   async 'storage faults'(app, capture) {
