@@ -34,6 +34,7 @@ export function KeyDateField({ today, ...fieldProps }: KeyDateFieldProps): React
         }
         {...fieldProps}
       />
+      {isExpired && <Notice tone="warning" message={t('chip.key.expiredWarning')} />}
       {alternative && (
         <PillButton
           variant="text"
@@ -42,7 +43,6 @@ export function KeyDateField({ today, ...fieldProps }: KeyDateFieldProps): React
           onPress={() => onChange(formatTypedDate(alternative))}
         />
       )}
-      {isExpired && <Notice tone="warning" message={t('chip.key.expiredWarning')} />}
     </>
   );
 }
