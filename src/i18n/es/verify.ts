@@ -77,7 +77,7 @@ export const verify: typeof english = {
       'El nombre de la empresa falta, tiene caracteres ocultos o supera los 200 caracteres.',
     invalid_callback:
       'La dirección para tu respuesta falta, no es válida o supera los 2048 caracteres.',
-    insecure_callback: 'Pide tu respuesta por una conexión que no es segura (no es HTTPS).',
+    insecure_callback: 'Tu respuesta iría por una conexión que no es segura (no es HTTPS).',
     callback_credentials:
       'La dirección para tu respuesta incluye un nombre de usuario, que puede disfrazar su destino.',
     missing_nonce: 'No tiene código de un solo uso, así que tu respuesta podría reutilizarse.',
