@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DialogHost } from './components/common/DialogHost';
 import { ErrorBoundary } from './components/common/ErrorBoundary';
 import { ThemeProvider } from './components/common/ThemeProvider';
 import { ServicesContext } from './hooks/useServices';
@@ -29,7 +30,9 @@ export function App({ services, stores }: AppProps): ReactElement {
               <ThemeProvider>
                 <StatusBar style="light" />
                 <ErrorBoundary>
-                  <RootNavigator />
+                  <DialogHost>
+                    <RootNavigator />
+                  </DialogHost>
                 </ErrorBoundary>
               </ThemeProvider>
             </SafeAreaProvider>

@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { DeviceType, deviceType } from 'expo-device';
+import { DeviceType, deviceType, hasPlatformFeatureAsync } from 'expo-device';
 import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
@@ -22,5 +22,9 @@ export function createExpoDevice(): Device {
     appVersion: version,
     buildDate: new Date(extra.buildDate),
   };
+  // Android classes an unfolded foldable phone as a tablet. iOS answers false to every feature.
+  void hasPlatformFeatureAsync('android.hardware.sensor.hinge_angle').then((isFoldable) => {
+    if (isFoldable) info.isTablet = false;
+  });
   return { getInfo: () => info, openAppSettings: openSettings };
 }

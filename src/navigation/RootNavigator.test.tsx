@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
-import { readIdCard } from '../../test/support/chipSteps';
-import { pressButton, renderApp, setScenario } from '../../test/support/renderApp';
+import { readIdCard, typeCan } from '../../test/support/chipSteps';
+import { pressButton, pressControl, renderApp, setScenario } from '../../test/support/renderApp';
+import { openRequest } from '../../test/support/verifySteps';
 import { BACKGROUND_RETENTION_MS } from '../config/limits';
 
 async function openChipResult() {
@@ -51,4 +53,26 @@ test('a screen that throws shows a way back to Home', async () => {
   await pressButton('Back to Home');
 
   expect(screen.getByRole('button', { name: 'Cover a copy' })).toBeOnTheScreen();
+});
+
+test('closing the flows keeps the selected tab', async () => {
+  const app = await renderApp();
+  await pressControl('tab', 'Settings');
+
+  await stayInBackground(app, BACKGROUND_RETENTION_MS);
+
+  expect(screen.getByRole('tab', { name: 'Settings' })).toBeSelected();
+});
+
+test('a dialog that opens over another gives way to it when dismissed', async () => {
+  const app = await renderApp();
+  await pressButton('Read my chip');
+  await typeCan();
+  await pressButton('Back');
+  await openRequest(app);
+
+  await pressButton('Carry on here');
+
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  expect(screen.getByRole('heading', { name: 'Discard what you entered?' })).toBeOnTheScreen();
 });

@@ -33,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               className="min-h-[58px] items-center justify-center gap-0.5 py-1.5"
             >
               <Icon name={iconsByTab[tab][isSelected ? 'selected' : 'unselected']} color={color} />
-              <ThemedText variant="badge" color={color} maxFontSizeMultiplier={1.4}>
+              <ThemedText variant="badge" color={color} maxFontSizeMultiplier={1.25}>
                 {t(`common.tabs.${tab}`)}
               </ThemedText>
             </Touchable>

@@ -1,4 +1,9 @@
-import { NavigationContainerRefContext, type NavigationState } from '@react-navigation/native';
+import {
+  NavigationContainerRefContext,
+  type NavigationState,
+  type PartialRoute,
+  type Route,
+} from '@react-navigation/native';
 import { use, useCallback } from 'react';
 
 import type { RouteEntry, TabParamList } from './routeTypes';
@@ -14,9 +19,9 @@ export function useResetStack(): ResetStack {
   return useCallback(
     (routes, tab) => {
       if (!container) throw new Error('useResetStack was called outside NavigationContainer');
-      // Keeping the route's key keeps the tabs mounted, with their scroll positions.
-      const [{ key }] = (container.getRootState() as NavigationState).routes;
-      const tabs = { key, name: 'Tabs', params: tab && { screen: tab } };
+      // Reusing the route with its state keeps the tabs mounted, with their scroll positions.
+      const [tabsRoute] = (container.getRootState() as NavigationState).routes;
+      const tabs = { ...tabsRoute, params: tab && { screen: tab } } as PartialRoute<Route<string>>;
       container.resetRoot({ index: routes.length, routes: [tabs, ...routes] });
     },
     [container],

@@ -7,8 +7,9 @@ const viewports = {
   phone: { width: 390, height: 844 },
 };
 
-/** A browser has no system text size, so this doubles the app's text but not its icons. */
-const LARGE_TEXT_CSS = '[dir=auto]:not([aria-hidden]) { zoom: 2 }';
+/** A browser has no system text size, so this scales the app's text as a phone at 200% does. */
+const LARGE_TEXT_CSS =
+  '[dir=auto]:not([aria-hidden]) { zoom: 2 } [role=tab] [dir=auto]:not([aria-hidden]) { zoom: 1.25 }';
 
 const allVariants = [
   {

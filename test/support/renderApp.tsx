@@ -13,13 +13,18 @@ interface RenderOptions {
   host?: Host;
 }
 
+/** React Navigation's tab view sets state 32 ms after it mounts or changes tab. */
+export function waitForTabTransition() {
+  return act(() => new Promise((resolve) => setTimeout(resolve, 40)));
+}
+
 /** Starts the whole app on the dev entry's stand-ins. */
 export async function renderApp({ prepare, host }: RenderOptions = {}) {
   const standIns = createStandIns(host ?? (await createTestHost()));
   await prepare?.(standIns);
   const stores = createAppStores(standIns.services);
   render(<App services={standIns.services} stores={stores} />);
-  await act(async () => {});
+  await waitForTabTransition();
   return { ...standIns, stores };
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { DialogFrame, type DialogFrameProps } from './DialogFrame';
 import { PillButton } from './PillButton';
@@ -23,7 +24,7 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   return (
     <DialogFrame {...frameProps}>
-      {children}
+      {children ? <View className="mb-2 gap-2">{children}</View> : null}
       <PillButton
         label={confirmLabel}
         tone={frameProps.tone === 'danger' ? 'danger' : 'primary'}
