@@ -40,7 +40,8 @@ export interface RedactionMeasurement {
   zone?: ZoneMeasurement;
 }
 
-const WATERMARK_TEXT = 'Copy for: Hotel Mirador – 10 Jan 2027';
+/** A watermark would hinder the search for the document number, so this is the worst case. */
+const WATERMARK_TEXT = '';
 
 /** Takes one image through the app's import, edge detection, default hiding and export. */
 export async function measureRedaction(
