@@ -51,6 +51,16 @@ test.each([
   expect(await getCornerError(photo, TILTED_QUAD)).toBeLessThan(8);
 });
 
+test("lines near the photo's border do not displace the short sides of a small card", async () => {
+  // prettier-ignore
+  const quad = toQuad([[280, 225], [520, 225], [520, 375], [280, 375]]);
+  const stripes = Array.from({ length: 50 }, (_, index) =>
+    [0, 510].map((y) => ['#ddd', { x: 16 * index + 4, y, width: 8, height: 90 }]),
+  ).flat();
+
+  expect(await getCornerError(photographCard(quad, '#4a3f35', stripes), quad)).toBeLessThan(8);
+});
+
 test("the corners of a sideways card start at the photo's top left", async () => {
   const expectedQuad = [SIDEWAYS_QUAD[3], ...SIDEWAYS_QUAD.slice(0, 3)];
 

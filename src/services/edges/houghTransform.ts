@@ -4,6 +4,8 @@ import { createLine, getSignedDistance, type Line } from './line';
 
 /** A pixel votes only for lines within this many degrees of its own direction. */
 const VOTE_SPREAD = 6;
+/** The fraction of its vote that a pixel loses at the image's border, where most edges are background. */
+const BORDER_VOTE_PENALTY = 0.8;
 const MIN_VOTE_COUNT = 9;
 const DUPLICATE_ANGLE = 6;
 const DUPLICATE_DISTANCE = 3;
@@ -42,7 +44,8 @@ export function addVotes(
   for (const index of indices) {
     const x = (index % width) - width / 2;
     const y = Math.floor(index / width) - height / 2;
-    const strength = strengths[index];
+    const offsetRatio = 2 * Math.max(Math.abs(x) / width, Math.abs(y) / height);
+    const strength = strengths[index] * (1 - BORDER_VOTE_PENALTY * offsetRatio * offsetRatio);
     const firstAngle = angles[index] + ANGLE_COUNT - VOTE_SPREAD;
     for (let step = 0; step <= 2 * VOTE_SPREAD; step++) {
       const angle = (firstAngle + step) % ANGLE_COUNT;
