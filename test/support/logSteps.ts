@@ -1,17 +1,14 @@
 import { act } from '@testing-library/react-native';
 
 import { writeAppLockSetting } from '../../src/services/settings/appLockSetting';
-import { pressControl, setScenario, type RenderedApp } from './renderApp';
+import { pressControl, setScenario, waitForTabTransition, type RenderedApp } from './renderApp';
 
 export const EMPTY_LOG_TEXT = 'Nothing yet – your verifications, reads and copies appear here.';
 export const LOCATOR_TEXT_PATTERN = /[2-9A-HJ-NP-Z]{5}-[2-9A-HJ-NP-Z]{5}/;
 
-/** The tab navigator updates its state from a 32 ms timer after each switch. */
-const TAB_SETTLE_MS = 40;
-
 export async function openTab(name: 'Home' | 'Validations' | 'Settings') {
   await pressControl('tab', name);
-  await act(() => new Promise((resolve) => setTimeout(resolve, TAB_SETTLE_MS)));
+  await waitForTabTransition();
 }
 
 export function addRow(app: RenderedApp, draft) {

@@ -38,17 +38,18 @@ export function ValidationFactsCard({ validation }: { validation: Validation }):
   const formatters = useFormatters();
   return (
     <RowCard>
-      <View className="flex-row flex-wrap items-center justify-between gap-2 p-4">
-        <View className="shrink grow basis-[150px] gap-0.5">
+      <View className="gap-0.5 p-4">
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
           <LabelledValue
             label={t(`validations.detail.${validation.businessName ? 'business' : 'type'}`)}
             value={getTitle(validation, t)}
+            className="shrink grow basis-[150px]"
           />
-          {validation.callbackHost ? (
-            <ThemedText variant="caption">{validation.callbackHost}</ThemedText>
-          ) : null}
+          <OutcomeBadge validation={validation} />
         </View>
-        <OutcomeBadge validation={validation} />
+        {validation.callbackHost ? (
+          <ThemedText variant="caption">{validation.callbackHost}</ThemedText>
+        ) : null}
       </View>
       {validation.type === 'verify' && <SentItems items={listSentItems(validation, t)} />}
       <View className="flex-row flex-wrap gap-x-2 gap-y-3.5 p-4">

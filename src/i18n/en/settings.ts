@@ -55,7 +55,7 @@ export const settings = {
     version: 'Version',
     updated: 'Updated',
     outdated: {
-      title: 'This list is getting old',
+      title: 'This list is out of date',
       message:
         'Recently issued documents may show as “Issuer unknown”. Update Sigilo to get a newer list.',
     },

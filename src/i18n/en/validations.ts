@@ -54,7 +54,7 @@ export const validations = {
   failures: {
     keystore_unavailable: {
       title: 'Your log could not be opened',
-      body: 'The phone did not hand over the key that protects it. Nothing was deleted. Try again, or restart the phone.',
+      body: 'The phone did not give access to the key that protects it. Nothing was deleted. Try again, or restart the phone.',
     },
     key_lost: {
       title: 'The key to your log is gone',

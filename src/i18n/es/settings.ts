@@ -32,7 +32,7 @@ export const settings: typeof english = {
       body: 'El teléfono ha pausado el desbloqueo con cara y huella. Espera un momento o reinténtalo con tu código.',
     },
     failed: {
-      title: 'No se te ha reconocido',
+      title: 'No se pudo comprobar que eres tú',
       body: 'Reinténtalo o usa el código del teléfono.',
     },
     not_saved: {
@@ -57,7 +57,7 @@ export const settings: typeof english = {
     version: 'Versión',
     updated: 'Actualizada',
     outdated: {
-      title: 'Esta lista se está quedando antigua',
+      title: 'Esta lista está desactualizada',
       message:
         'Los documentos recientes pueden aparecer como «Emisor desconocido». Actualiza Sigilo para tener una lista más nueva.',
     },
@@ -81,11 +81,11 @@ export const settings: typeof english = {
     topics: {
       device: {
         title: 'Todo ocurre en este teléfono',
-        body: 'Sigilo no tiene cuentas, servidor ni analíticas. Leer el chip y proteger una copia funcionan sin conexión.',
+        body: 'Sigilo no tiene cuentas, servidor ni analíticas. Leer el chip y tapar una copia funcionan sin conexión.',
       },
       face: {
         title: 'Tu cara nunca se envía',
-        body: 'La foto del chip y tu selfi se comparan en este teléfono y después se descartan. Una copia protegida solo muestra tu foto si la dejas visible.',
+        body: 'La foto del chip y tu selfi se comparan en este teléfono y después se descartan. Una copia tapada solo muestra tu foto si la dejas visible.',
       },
       answer: {
         title: 'Tú apruebas cada respuesta',
@@ -101,7 +101,7 @@ export const settings: typeof english = {
       },
       files: {
         title: 'Las fotos no se quedan',
-        body: 'Los archivos temporales se borran al terminar o al salir de la app. Tu última copia protegida se conserva hasta el siguiente inicio de Sigilo, para que pueda leerla la app con la que la compartiste.',
+        body: 'Los archivos temporales se borran al terminar o al salir de la app. Tu última copia tapada se conserva hasta el siguiente inicio de Sigilo, para que pueda leerla la app con la que la compartiste.',
       },
     },
   },

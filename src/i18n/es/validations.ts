@@ -8,12 +8,12 @@ export const validations: typeof english = {
     read: 'Lecturas',
     cover: 'Copias',
   },
-  search: 'Buscar por localizador',
+  search: 'Buscar localizador',
   today: 'Hoy',
   yesterday: 'Ayer',
   locator: 'Localizador',
   loading: 'Abriendo tus validaciones',
-  types: { verify: 'Verificación', read: 'Lectura del chip', cover: 'Copia protegida' },
+  types: { verify: 'Verificación', read: 'Lectura del chip', cover: 'Copia tapada' },
   statuses: {
     queued: 'Se enviará con conexión',
     sending: 'Enviando',
@@ -33,7 +33,7 @@ export const validations: typeof english = {
       body: 'Aquí aparecen las solicitudes que respondes.',
     },
     read: { title: 'No hay lecturas', body: 'Cada lectura de tu chip aparece aquí.' },
-    cover: { title: 'No hay copias', body: 'Aquí aparecen las copias protegidas que exportas.' },
+    cover: { title: 'No hay copias', body: 'Aquí aparecen las copias tapadas que exportas.' },
     action: 'Mostrar todo',
   },
   emptySearch: {
@@ -59,7 +59,7 @@ export const validations: typeof english = {
   failures: {
     keystore_unavailable: {
       title: 'No se pudo abrir tu registro',
-      body: 'El teléfono no ha entregado la clave que lo protege. No se ha borrado nada. Reinténtalo o reinicia el teléfono.',
+      body: 'El teléfono no ha dado acceso a la clave que lo protege. No se ha borrado nada. Reinténtalo o reinicia el teléfono.',
     },
     key_lost: {
       title: 'Falta la clave de tu registro',

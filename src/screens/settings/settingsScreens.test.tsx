@@ -77,7 +77,7 @@ test.each([
   await setScenario(app.device, { clockOffsetMs });
   await pressButton(/Trust list/);
   await screen.findByText('Updated');
-  expect(screen.queryAllByText('This list is getting old')).toHaveLength(warningCount);
+  expect(screen.queryAllByText('This list is out of date')).toHaveLength(warningCount);
 });
 
 test('How privacy works says that an answer is not anonymous', async () => {

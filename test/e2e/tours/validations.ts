@@ -25,8 +25,6 @@ export const tours: Record<string, Tour> = {
     await app.pressButton(/Hotel Mirador/);
     await app.getText('checkin.mirador.example').waitFor();
     await capture('detail');
-    await app.getControl('button', app.t('validations.detail.share')).scrollIntoViewIfNeeded();
-    await capture('detail-end');
     await app.pressButton(app.t('common.delete'));
     await capture('delete');
     await app.setScenario('log', { areWritesFailing: true });
