@@ -1,4 +1,4 @@
-import { isInsideQuad } from '../../../src/services/edges/polygon';
+import { isInsideQuad } from '../../../src/services/imaging/polygon';
 import { getBoundingBox, getBoxCorners, type Quad } from '../../../src/services/imaging/geometry';
 import type { RgbaPixels } from '../../../src/services/imaging/raster';
 import { foldLookAlikes } from '../../../src/services/suggestions/approximateMatch';

@@ -4,7 +4,7 @@ import {
   transformPoint,
   type Quad,
 } from '../../../src/services/imaging/geometry';
-import { mapQuad } from '../../../src/services/edges/polygon';
+import { mapQuad } from '../../../src/services/imaging/polygon';
 import { foldLookAlikes } from '../../../src/services/suggestions/approximateMatch';
 import { fitAffine, type PointPair } from '../../../src/services/suggestions/fitAffine';
 import { createImageBox, getAspectRatio, reverseBox } from '../../../src/services/text/orientedBox';

@@ -1,7 +1,7 @@
 import type { SkFont, SkImage } from '@shopify/react-native-skia';
 
 import { detectDocumentEdges } from '../../../src/services/edges/detectDocumentEdges';
-import { clipPolygon, getPolygonArea } from '../../../src/services/edges/polygon';
+import { clipPolygon, getPolygonArea } from '../../../src/services/imaging/polygon';
 import type { Quad } from '../../../src/services/imaging/geometry';
 import { decodeImage, getImageSize, readPixels } from '../../../src/services/imaging/raster';
 import {

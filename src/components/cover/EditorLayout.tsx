@@ -7,8 +7,8 @@ import type { Size } from '../../services/imaging/geometry';
 const MIN_SIDE_BY_SIDE_WIDTH = 640;
 const SIDE_PANEL_WIDTH = 390;
 /** The toolbar and the status bar, and the margins beside the page. */
-const STAGE_CHROME = { width: 32, height: 116 };
-const MAX_STAGE_HEIGHT_RATIO = 0.58;
+const PANE_INSETS = { width: 32, height: 116 };
+const MAX_PANE_HEIGHT_RATIO = 0.58;
 /** With less height than this, as above a phone's keyboard, typing leaves no room for the page. */
 const MIN_TYPING_HEIGHT = 460;
 
@@ -16,7 +16,7 @@ interface EditorLayoutProps {
   pageSize: Size;
   /** Whether the field at the end of `children` has the focus. */
   isTyping: boolean;
-  stage: ReactNode;
+  pagePane: ReactNode;
   footer: ReactNode;
   children: ReactNode;
 }
@@ -25,20 +25,17 @@ interface EditorLayoutProps {
 export function EditorLayout({
   pageSize,
   isTyping,
-  stage,
+  pagePane,
   footer,
   children,
 }: EditorLayoutProps): ReactElement {
   const [area, onLayout] = useMeasuredSize();
   const scrollViewRef = useRef<ScrollView>(null);
   const isSideBySide = area.width >= MIN_SIDE_BY_SIDE_WIDTH && area.width > area.height;
-  const pageHeight = ((area.width - STAGE_CHROME.width) * pageSize.height) / pageSize.width;
-  const stageHeight = Math.min(
-    pageHeight + STAGE_CHROME.height,
-    area.height * MAX_STAGE_HEIGHT_RATIO,
-  );
-  const hasRoom = !isTyping || area.height >= MIN_TYPING_HEIGHT;
-  const stackedStyle = { height: hasRoom ? stageHeight : 0 };
+  const pageHeight = ((area.width - PANE_INSETS.width) * pageSize.height) / pageSize.width;
+  const paneHeight = Math.min(pageHeight + PANE_INSETS.height, area.height * MAX_PANE_HEIGHT_RATIO);
+  const isPageVisible = !isTyping || area.height >= MIN_TYPING_HEIGHT;
+  const stackedStyle = { height: isPageVisible ? paneHeight : 0 };
 
   function revealField(): void {
     if (isTyping) scrollViewRef.current?.scrollToEnd();
@@ -50,7 +47,7 @@ export function EditorLayout({
         className="overflow-hidden bg-backdrop"
         style={isSideBySide ? { flex: 1 } : stackedStyle}
       >
-        {stage}
+        {pagePane}
       </View>
       <View style={isSideBySide ? { width: SIDE_PANEL_WIDTH } : { flex: 1 }}>
         <ScrollView

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { coverLimits } from '../../config/limits';
 import type { PageEditor } from '../../hooks/cover/usePageEditor';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { PlacedRegion } from '../../services/redaction/region';
+import type { ProjectedRegion } from '../../services/redaction/region';
 import { IconButton } from '../common/IconButton';
 import { Spinner } from '../common/Spinner';
 import { ThemedText } from '../common/ThemedText';
@@ -21,7 +21,7 @@ interface PageStatusBarProps {
 function SelectionStatus({
   editor,
   selected: { box, label },
-}: PageStatusBarProps & { selected: PlacedRegion }): ReactElement {
+}: PageStatusBarProps & { selected: ProjectedRegion }): ReactElement {
   const { t } = useTranslation();
   const nudgeActions = createNudgeActions(t, BOX_NUDGES, NUDGE_LENGTH, (change) =>
     editor.setSelectedBox({
@@ -54,7 +54,7 @@ function SelectionStatus({
 function HintStatus({ editor }: PageStatusBarProps): ReactElement {
   const { t } = useTranslation();
   const { isDetecting } = editor;
-  const hint = editor.isFull
+  const hint = editor.isAtRegionLimit
     ? t('cover.editor.limitReached', { limit: coverLimits.maxRegionCountPerSide })
     : t(isDetecting ? 'cover.editor.detecting' : 'cover.editor.hint');
   useAnnouncement(hint);

@@ -21,13 +21,13 @@ const limits = {
 
 interface PhotoProblemDialogProps {
   problem: ImportProblem;
-  hasWork: boolean;
+  hasAcceptedSide: boolean;
   onDismiss: () => void;
 }
 
 export function PhotoProblemDialog({
   problem,
-  hasWork,
+  hasAcceptedSide,
   onDismiss,
 }: PhotoProblemDialogProps): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ export function PhotoProblemDialog({
     <ProblemDialog
       icon={problemIcons[problem]}
       title={t(`cover.photoProblems.${problem}.title`)}
-      message={hasWork ? `${body} ${t('cover.photoProblems.workKept')}` : body}
+      message={hasAcceptedSide ? `${body} ${t('cover.photoProblems.workKept')}` : body}
       onDismiss={onDismiss}
     />
   );

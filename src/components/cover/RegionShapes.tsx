@@ -4,13 +4,13 @@ import { Circle, G, Rect } from 'react-native-svg';
 import { palettes } from '../../config/palette';
 import { getBoxCorners, type Box } from '../../services/imaging/geometry';
 import { roundBoxOutward } from '../../services/redaction/flattenCopy';
-import type { PlacedRegion } from '../../services/redaction/region';
+import type { ProjectedRegion } from '../../services/redaction/region';
 
 /** A document is light in both schemes. */
 const { primary, backdropAccent, onBackdrop } = palettes.light;
 
 interface RegionShapesProps {
-  regions: readonly PlacedRegion[];
+  regions: readonly ProjectedRegion[];
   /** A region that the caller draws itself. */
   omittedId: number | undefined;
   /** Page pixels per dp. */

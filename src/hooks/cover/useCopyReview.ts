@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 
 import { listExposingFields } from '../../services/redaction/fields';
 import {
-  placeRegions,
+  projectRegions,
   type NamedField,
-  type PlacedRegion,
+  type ProjectedRegion,
   type SideName,
 } from '../../services/redaction/region';
 import { listSides } from '../../store/cover/coverJob';
@@ -18,7 +18,7 @@ export interface UncheckedSide {
 
 export interface CopyReview {
   /** The regions that are on a page, of both sides. */
-  regions: PlacedRegion[];
+  regions: ProjectedRegion[];
   uncheckedSides: UncheckedSide[];
   exposingFields: NamedField[];
 }
@@ -29,7 +29,7 @@ export function useCopyReview(): CopyReview {
   const allRegions = useCoverStore((state) => state.history.present.regions);
   return useMemo(() => {
     const sides = listSides(sidesByName);
-    const regions = sides.flatMap(({ name, crop }) => placeRegions(allRegions, name, crop));
+    const regions = sides.flatMap(({ name, crop }) => projectRegions(allRegions, name, crop));
     return {
       regions,
       uncheckedSides: sides.flatMap(({ name, detection: { status } }) =>

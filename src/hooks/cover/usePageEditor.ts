@@ -11,7 +11,11 @@ import {
   setRegionBox,
   setRegionsHidden,
 } from '../../services/redaction/edits';
-import { placeRegions, type PlacedRegion, type SideName } from '../../services/redaction/region';
+import {
+  projectRegions,
+  type ProjectedRegion,
+  type SideName,
+} from '../../services/redaction/region';
 import { findFieldRegions } from '../../services/redaction/repeats';
 import { NO_ZOOM, type Zoom } from '../../services/redaction/viewport';
 import { useServices } from '../useServices';
@@ -25,16 +29,16 @@ export interface PageEditor {
   sideName: SideName;
   pageSize: Size;
   isDetecting: boolean;
-  regions: PlacedRegion[];
-  selected: PlacedRegion | undefined;
-  isFull: boolean;
+  regions: ProjectedRegion[];
+  selected: ProjectedRegion | undefined;
+  isAtRegionLimit: boolean;
   zoom: Zoom;
   /** Takes a function, as several gesture events can arrive before a render. */
   updateZoom: (getZoom: (zoom: Zoom) => Zoom) => void;
   /** Zooms in on the selected box, or back out. */
   toggleZoom: () => void;
   /** Toggles a suggestion's field, selects a drawn box, or with no region deselects. */
-  tapRegion: (region: PlacedRegion | undefined) => void;
+  tapRegion: (region: ProjectedRegion | undefined) => void;
   drawBox: (box: Box) => void;
   addCenteredBox: () => void;
   setSelectedBox: (box: Box) => void;
@@ -47,7 +51,7 @@ export function usePageEditor(name: SideName, crop: Crop): PageEditor {
   const allRegions = useCoverStore((state) => state.history.present.regions);
   const applyEdit = useCoverStore((state) => state.applyEdit);
   const isDetecting = useCoverStore((state) => state.sides[name]?.detection.status === 'running');
-  const regions = useMemo(() => placeRegions(allRegions, name, crop), [allRegions, name, crop]);
+  const regions = useMemo(() => projectRegions(allRegions, name, crop), [allRegions, name, crop]);
   const [selectedId, setSelectedId] = useState<number>();
   const [view, setView] = useState({ crop, zoom: NO_ZOOM });
 
@@ -64,7 +68,7 @@ export function usePageEditor(name: SideName, crop: Crop): PageEditor {
     updateZoom(({ factor }) => (factor > 1 ? NO_ZOOM : { factor: BUTTON_ZOOM_FACTOR, center }));
   }
 
-  function tapRegion(region: PlacedRegion | undefined): void {
+  function tapRegion(region: ProjectedRegion | undefined): void {
     if (!region || (region.label === 'drawn' && region.isHidden)) return setSelectedId(region?.id);
     const ids = findFieldRegions(allRegions, region).map(({ id }) => id);
     applyEdit((edits) => setRegionsHidden(edits, ids, !region.isHidden));
@@ -99,7 +103,7 @@ export function usePageEditor(name: SideName, crop: Crop): PageEditor {
     isDetecting,
     regions,
     selected,
-    isFull: countFreeRegions(allRegions, name) <= 0,
+    isAtRegionLimit: countFreeRegions(allRegions, name) <= 0,
     zoom,
     updateZoom,
     toggleZoom,

@@ -27,7 +27,7 @@ export function CoverCaptureScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { sideName } = useRouteParams<'CoverCapture'>();
   const { photoPicker } = useServices();
-  const hasWork = useCoverStore((state) => state.sides.front !== undefined);
+  const hasAcceptedSide = useCoverStore((state) => state.sides.front !== undefined);
   const camera = useCamera('document');
   const { isBusy, problem, dismissProblem, importFrom } = usePhotoImport(sideName);
   const outline = useLiveOutline(camera, !isBusy && !problem);
@@ -58,7 +58,7 @@ export function CoverCaptureScreen(): ReactElement {
   return (
     <ScreenLayout
       title={t(`cover.capture.titles.${sideName}`)}
-      headerButton={{ kind: hasWork ? 'back' : 'close', onPress: navigation.goBack }}
+      headerButton={{ kind: hasAcceptedSide ? 'back' : 'close', onPress: navigation.goBack }}
       steps={coverProgress.photo}
       isFullBleed={!camera.problem}
       isOnBackdrop={!camera.problem}
@@ -76,7 +76,11 @@ export function CoverCaptureScreen(): ReactElement {
         </CameraSurface>
       )}
       {problem && (
-        <PhotoProblemDialog problem={problem} hasWork={hasWork} onDismiss={dismissProblem} />
+        <PhotoProblemDialog
+          problem={problem}
+          hasAcceptedSide={hasAcceptedSide}
+          onDismiss={dismissProblem}
+        />
       )}
     </ScreenLayout>
   );

@@ -11,13 +11,13 @@ import {
   toggleField,
 } from '../../../test/support/coverSteps';
 import { pressButton, renderApp } from '../../../test/support/renderApp';
-import { placeRegions } from '../../services/redaction/region';
+import { projectRegions } from '../../services/redaction/region';
 
 let app;
 
 function listDrawnBoxes() {
   const { history, sides } = app.stores.cover.getState();
-  return placeRegions(history.present.regions, 'front', sides.front.crop)
+  return projectRegions(history.present.regions, 'front', sides.front.crop)
     .filter((region) => region.label === 'drawn')
     .map(({ box }) => [box.x, box.y, box.width, box.height].map(Math.round));
 }

@@ -16,7 +16,7 @@ import type { Crop } from '../../services/redaction/crop';
 import type { SideName } from '../../services/redaction/region';
 import { needsRecipient, normalizeWatermarkText } from '../../services/redaction/watermarkText';
 import { EditorControls } from './EditorControls';
-import { EditorStage } from './EditorStage';
+import { EditorPagePane } from './EditorPagePane';
 
 const { maxWatermarkLength } = coverLimits;
 
@@ -47,7 +47,7 @@ export function EditorBody({ sideName, crop }: { sideName: SideName; crop: Crop 
     <EditorLayout
       pageSize={crop.size}
       isTyping={isTyping}
-      stage={<EditorStage editor={editor} />}
+      pagePane={<EditorPagePane editor={editor} />}
       footer={
         <PillButton
           label={t('cover.editor.preview')}

@@ -38,7 +38,7 @@ export function EditorControls({ editor }: { editor: PageEditor }): ReactElement
         regions={regions}
         pageRegions={editor.regions}
         onChange={(ids, isHidden) => applyEdit((edits) => setRegionsHidden(edits, ids, isHidden))}
-        onAddBox={editor.isFull ? undefined : editor.addCenteredBox}
+        onAddBox={editor.isAtRegionLimit ? undefined : editor.addCenteredBox}
       />
       <Card>
         <SwitchRow

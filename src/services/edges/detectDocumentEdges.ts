@@ -6,7 +6,7 @@ import { clampValue, type Quad } from '../imaging/geometry';
 import { getImageSize, samplePixels, type RgbaPixels } from '../imaging/raster';
 import { createResizingMatrix, scaleToLongSide } from '../imaging/resize';
 import { findDocumentQuad, THUMBNAIL_LONG_SIDE } from './findDocumentQuad';
-import { mapQuad } from './polygon';
+import { mapQuad } from '../imaging/polygon';
 
 /** After this long, the search pauses for touches and rendering. */
 const TIME_SLICE_MS = 8;

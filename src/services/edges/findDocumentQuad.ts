@@ -10,7 +10,7 @@ import {
 import { addVotes, createAccumulator, findPeaks, selectLines } from './houghTransform';
 import { getPositionOnLine, getVisibleRange, intersectLines, type Line } from './line';
 import { measureSupport, refineLine, type SupportedLine } from './lineSupport';
-import { getCornerSines, isInsideQuad, mapQuad, shiftQuad } from './polygon';
+import { getCornerSines, isInsideQuad, mapQuad, shiftQuad } from '../imaging/polygon';
 import { createCornerTable, findBestQuad, type QuadCandidate } from './quadSearch';
 
 /** The long side, in pixels, for which the search's lengths are chosen. */

@@ -8,7 +8,7 @@ import {
   type Point,
   type Size,
 } from '../imaging/geometry';
-import type { PlacedRegion } from './region';
+import type { ProjectedRegion } from './region';
 
 /** In page pixels, as is everything here. */
 const MIN_BOX_SIDE = 20;
@@ -33,10 +33,10 @@ export function findNearestIndex(points: readonly Point[], target: Point): numbe
 
 /** What a tap at `point` hits. A black box covers what is under it, and a drawn box is on top. */
 export function findRegionAt(
-  regions: readonly PlacedRegion[],
+  regions: readonly ProjectedRegion[],
   point: Point,
   tolerance: number,
-): PlacedRegion | undefined {
+): ProjectedRegion | undefined {
   const hidden = regions.filter((region) => region.isHidden);
   const drawn = hidden.filter((region) => region.label === 'drawn');
   return (
@@ -48,10 +48,10 @@ export function findRegionAt(
 
 /** The smallest region under `point`, or else the nearest one within `tolerance`. */
 function findNearestRegion(
-  regions: readonly PlacedRegion[],
+  regions: readonly ProjectedRegion[],
   point: Point,
   tolerance: number,
-): PlacedRegion | undefined {
+): ProjectedRegion | undefined {
   return regions
     .map((region) => ({ region, distance: getDistanceToBox(point, region.box) }))
     .filter(({ distance }) => distance <= tolerance)

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { PHOTO_SIZE, WHOLE_CROP } from '../../../test/support/coverFixtures';
-import { getCornerSines, isInsideQuad, mapQuad } from '../edges/polygon';
+import { getCornerSines, isInsideQuad, mapQuad } from '../imaging/polygon';
 import { getBoxCenter, getBoxCorners, transformPoint } from '../imaging/geometry';
 import { createCrop, getUprightView, moveCorner, rotateQuad } from './crop';
 import { drawRegion, EMPTY_EDITS } from './edits';

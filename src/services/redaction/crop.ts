@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
 import type { SkiaApi } from '../../ports/skia';
-import { getCornerSines, getSideLengths, mapQuad, shiftQuad } from '../edges/polygon';
+import { getCornerSines, getSideLengths, mapQuad, shiftQuad } from '../imaging/polygon';
 import {
   clampValue,
   createRectifyingMatrix,

@@ -1,5 +1,5 @@
 import { coverLimits } from '../../config/limits';
-import { clipPolygon, getPolygonArea } from '../edges/polygon';
+import { clipPolygon, getPolygonArea } from '../imaging/polygon';
 import type { Box } from '../imaging/geometry';
 import type { Crop } from './crop';
 import { isHiddenByPreset, type PresetName } from './presets';

@@ -1,5 +1,5 @@
 import type { FieldLabel } from '../../ports/textDetector';
-import { clipPolygon, mapQuad } from '../edges/polygon';
+import { clipPolygon, mapQuad } from '../imaging/polygon';
 import {
   getBoundingBox,
   getBoxCorners,
@@ -30,7 +30,7 @@ export interface Region {
   isHidden: boolean;
 }
 
-export interface PlacedRegion extends Region {
+export interface ProjectedRegion extends Region {
   /** In page pixels. */
   box: Box;
 }
@@ -45,11 +45,11 @@ export function mapBoxToPhoto(box: Box, crop: Crop): Quad {
 }
 
 /** The regions of one side that are on its page, each with a box that contains all of its pixels. */
-export function placeRegions(
+export function projectRegions(
   regions: readonly Region[],
   sideName: SideName,
   crop: Crop,
-): PlacedRegion[] {
+): ProjectedRegion[] {
   return regions.flatMap((region) => {
     if (region.sideName !== sideName) return [];
     // Clipped first, because the homography can send a point outside the crop to infinity.
@@ -61,7 +61,7 @@ export function placeRegions(
 }
 
 export function getHiddenBoxes(regions: readonly Region[], sideName: SideName, crop: Crop): Box[] {
-  return placeRegions(regions, sideName, crop)
+  return projectRegions(regions, sideName, crop)
     .filter((region) => region.isHidden)
     .map((region) => region.box);
 }

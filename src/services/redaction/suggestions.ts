@@ -6,8 +6,8 @@ import { isHiddenByPreset } from './presets';
 import {
   isNamedField,
   mapBoxToPhoto,
-  placeRegions,
-  type PlacedRegion,
+  projectRegions,
+  type ProjectedRegion,
   type Region,
   type SideName,
 } from './region';
@@ -31,8 +31,8 @@ export function addSuggestions(
     (region) => region.sideName !== sideName || region.isHidden || region.label === 'drawn',
   );
   const firstId = getNextRegionId(edits.regions);
-  const placed = placeRegions(kept, sideName, crop);
-  const added = selectSuggestions(suggestions, placed, countFreeRegions(kept, sideName)).map(
+  const projected = projectRegions(kept, sideName, crop);
+  const added = selectSuggestions(suggestions, projected, countFreeRegions(kept, sideName)).map(
     ({ box, ...description }, index): Region => ({
       ...description,
       id: firstId + index,
@@ -46,23 +46,23 @@ export function addSuggestions(
   );
   const sources = [...kept.filter((region) => region.isHidden), ...targets];
   const hidden = new Set([...targets, ...findVisibleRepeats(added, sources)]);
-  const settled = added.map((region) => ({ ...region, isHidden: hidden.has(region) }));
-  return { ...edits, regions: [...kept, ...settled] };
+  const addedRegions = added.map((region) => ({ ...region, isHidden: hidden.has(region) }));
+  return { ...edits, regions: [...kept, ...addedRegions] };
 }
 
 /** The suggestions that are new to the side and fit its limit, named fields first. */
 function selectSuggestions(
   suggestions: readonly Suggestion[],
-  placed: readonly PlacedRegion[],
+  projected: readonly ProjectedRegion[],
   freeCount: number,
 ): Suggestion[] {
-  const unseen = suggestions.filter(
+  const newSuggestions = suggestions.filter(
     ({ label, box }) =>
-      !placed.some((region) => region.label === label && isContained(box, region.box)),
+      !projected.some((region) => region.label === label && isContained(box, region.box)),
   );
-  const fields = unseen.filter(({ label }) => isNamedField(label));
+  const fields = newSuggestions.filter(({ label }) => isNamedField(label));
   const plainTextCount = freeCount - fields.length - RESERVED_REGION_COUNT;
-  const plainText = unseen.filter(({ label }) => !isNamedField(label));
+  const plainText = newSuggestions.filter(({ label }) => !isNamedField(label));
   return [...fields, ...plainText.slice(0, Math.max(0, plainTextCount))];
 }
 

@@ -1,12 +1,5 @@
 import { PHOTO_SIZE } from '../../../test/support/coverFixtures';
-import {
-  applyZoomChange,
-  getViewport,
-  MAX_ZOOM,
-  NO_ZOOM,
-  toImagePoint,
-  toViewPoint,
-} from './viewport';
+import { applyZoomChange, getViewport, NO_ZOOM, toImagePoint, toViewPoint } from './viewport';
 
 const frame = { imageSize: PHOTO_SIZE, viewSize: { width: 420, height: 400 }, margin: 10 };
 
@@ -38,5 +31,5 @@ test('the zoom stays between 1 and its maximum', () => {
     (scale) => applyZoomChange(frame, NO_ZOOM, { scale, from: origin, to: origin }).factor,
   );
 
-  expect(factors).toEqual([1, MAX_ZOOM]);
+  expect(factors).toEqual([1, 6]);
 });

@@ -1,6 +1,6 @@
 import { clampValue, type Box, type Point, type Size } from '../imaging/geometry';
 
-export const MAX_ZOOM = 6;
+const MAX_ZOOM = 6;
 
 /** Shows an image in a view: an image point `p` is at `p × scale + (x, y)`. */
 export interface Viewport extends Point {

@@ -31,17 +31,17 @@ export function isDniValue({ text, confidence }: TextLine): boolean {
 export function findDniFields(lines: readonly TextLine[]): Field[] {
   const first = registerLayout(dniLayouts, lines);
   if (!first) return [];
-  const card = placeEdges([0, 0, CARD_SIZE.width, CARD_SIZE.height], first.matrix);
+  const card = projectEdges([0, 0, CARD_SIZE.width, CARD_SIZE.height], first.matrix);
   const outsideLines = lines.filter((line) => getCoverage(line.box, card) === 0);
   const second = registerLayout(dniLayouts, outsideLines);
-  return [...placeFields(first, lines), ...(second ? placeFields(second, outsideLines) : [])];
+  return [...projectFields(first, lines), ...(second ? projectFields(second, outsideLines) : [])];
 }
 
 /** A text field grows to hold the values detected in it, in case the layout is slightly off. */
-function placeFields({ layout, matrix }: Registration, lines: readonly TextLine[]): Field[] {
+function projectFields({ layout, matrix }: Registration, lines: readonly TextLine[]): Field[] {
   const valueBoxes = lines.filter(isDniValue).map((line) => line.box);
   return layout.fields.map(([label, edges, repeatedLabels]) => {
-    const box = placeEdges(edges, matrix);
+    const box = projectEdges(edges, matrix);
     if (label === 'photo' || label === 'signature') return { label, repeatedLabels, box };
     const contents = valueBoxes.filter((value) => getCoverage(value, box) >= MIN_VALUE_COVERAGE);
     return { label, repeatedLabels, box: encloseBoxes([box, ...contents], box.angle) };
@@ -54,7 +54,7 @@ export function toDniValueField({ box, text }: TextLine): Field {
   return { box, text, label: label ?? 'text' };
 }
 
-function placeEdges([left, top, right, bottom]: LayoutField[1], matrix: Matrix3): OrientedBox {
+function projectEdges([left, top, right, bottom]: LayoutField[1], matrix: Matrix3): OrientedBox {
   const axes = { center: { x: 0, y: 0 }, angle: Math.atan2(matrix[3], matrix[0]) };
   const corners = getBoxCorners({ x: left, y: top, width: right - left, height: bottom - top });
   const points = corners.map((corner) => toLocalPoint(axes, transformPoint(matrix, corner)));

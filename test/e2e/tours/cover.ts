@@ -65,6 +65,24 @@ export const tours: Record<string, Tour> = {
     await capture('leave');
   },
 
+  async 'warnings and removing the back'(app, capture) {
+    await openEditor(app);
+    await app.setScenario('camera', { scene: 'idCardBack' });
+    await app.getControl('radio', app.t('cover.sides.addBack')).click();
+    await takePhoto(app);
+    await acceptCrop(app);
+    await getFieldSwitch(app, 'birthDate').click();
+    await getFieldSwitch(app, 'mrz').click();
+    await app.getText(app.t('cover.warnings.exposed.title')).scrollIntoViewIfNeeded();
+    await capture('editor-exposed');
+    await app.pressButton(app.t('cover.editor.crop'));
+    await app.getText(app.t('cover.crop.hints.side')).waitFor();
+    await capture('crop-back');
+    await app.pressButton(app.t('cover.crop.remove'));
+    await app.getText(app.t('cover.crop.removal.title')).waitFor();
+    await capture('crop-removal');
+  },
+
   async 'photo problems'(app, capture) {
     await app.setScenario('camera', { permission: 'blocked' });
     await app.pressButton(app.t('home.cover.title'));

@@ -1,4 +1,4 @@
-import { getDistance, type Point, type Quad } from '../imaging/geometry';
+import { getDistance, type Point, type Quad } from './geometry';
 
 /** Positive when `point` is to the right of the line from `start` to `end`, with y pointing down. */
 function getCrossProduct(start: Point, end: Point, point: Point): number {

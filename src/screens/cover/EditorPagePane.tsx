@@ -13,7 +13,7 @@ import { measureText } from '../../services/redaction/watermark';
 import { normalizeWatermarkText } from '../../services/redaction/watermarkText';
 
 /** The editor's dark half: the page with its toolbar and status bar. */
-export function EditorStage({ editor }: { editor: PageEditor }): ReactElement {
+export function EditorPagePane({ editor }: { editor: PageEditor }): ReactElement {
   const navigation = useAppNavigation();
   const { skia } = useServices();
   const job = useCoverStore((state) => state);
