@@ -57,7 +57,8 @@ export function RecipientDialog({
           counter={`${recipient.length}/${maxLength}`}
           maxLength={maxLength}
           error={unprintableMessage ?? missingMessage}
-          value={recipient}
+          // The dialog's host gets this a render late, so `value` would undo each keystroke briefly.
+          defaultValue={recipient}
           onChangeText={setRecipient}
           onSubmitEditing={submitRecipient}
         />

@@ -22,12 +22,14 @@ export function ShutterBar({
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-4">
-      <ToolButton
-        icon="image-multiple-outline"
-        label={t('cover.capture.library')}
-        onPress={onPick}
-        isDisabled={isBusy}
-      />
+      <View className="flex-1">
+        <ToolButton
+          icon="image-multiple-outline"
+          label={t('cover.capture.library')}
+          onPress={onPick}
+          isDisabled={isBusy}
+        />
+      </View>
       <Touchable
         aria-label={t('cover.capture.shutter')}
         onPress={onCapture}

@@ -11,13 +11,13 @@ interface ToolButtonProps {
   isDisabled?: boolean;
 }
 
-/** An icon above its label, on the dark backdrop. It shares its row equally with its siblings. */
+/** An icon above its label, on the dark backdrop. It grows to share its row with its siblings. */
 export function ToolButton({ icon, label, onPress, isDisabled }: ToolButtonProps): ReactElement {
   return (
     <Touchable
       onPress={onPress}
       isDisabled={isDisabled}
-      style={{ flex: 1, borderRadius: 12, opacity: isDisabled ? 0.4 : 1 }}
+      style={{ flexGrow: 1, borderRadius: 12, opacity: isDisabled ? 0.4 : 1 }}
       className="min-h-14 items-center justify-center gap-0.5 p-1"
     >
       <Icon name={icon} color="onBackdrop" />

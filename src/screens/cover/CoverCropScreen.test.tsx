@@ -52,7 +52,8 @@ test('the back can be added from the first crop, and removed again', async () =>
 
   await pressButton('Crop, rotate or retake');
   await pressButton('Remove');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Remove' })[0]);
+  await screen.findByText('Remove the back?');
+  await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Remove' }).at(-1)));
 
   expect(await screen.findByRole('radio', { name: 'Add back' })).toBeOnTheScreen();
 });

@@ -61,7 +61,7 @@ export function CoverCropScreen(): ReactElement | null {
       steps={coverProgress.photo}
       footer={
         <>
-          <View className="flex-row">
+          <View className="flex-row flex-wrap">
             <ToolButton
               icon="camera-retake-outline"
               label={t('cover.crop.retake')}
