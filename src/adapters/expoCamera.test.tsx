@@ -10,7 +10,7 @@ jest.mock('expo-camera', () => {
   const { Component } = require('react');
   return {
     Camera: { getCameraPermissionsAsync: jest.fn() },
-    CameraView: class extends Component {
+    CameraView: class CameraView extends Component {
       takePictureAsync = mockTakePicture;
       render = () => null;
     },
