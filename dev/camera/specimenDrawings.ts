@@ -77,6 +77,9 @@ export const idCardFront: Drawing = {
       ['VALIDEZ', formatPrintedDate(specimenIdCard.expiryDate, '20'), 504, 351],
       ['NUM SOPORTE', specimenIdCard.documentNumber, 338, 402],
     ]);
+    canvas.drawPlaced({ x: 730, y: 326 }, 0.66, () => drawPortrait(canvas));
+    canvas.drawText(specimenHolder.personalNumber, { x: 28, y: 122 }, 19, INK);
+    canvas.drawText(specimenIdCard.documentNumber, { x: 660, y: 106 }, 14, INK);
     drawSignature(canvas, { x: 390, y: 480 });
     canvas.drawText(specimenIdCard.can, { x: 670, y: 477 }, 36, INK);
   },
