@@ -1,26 +1,26 @@
 import { Skia } from '@shopify/react-native-skia';
 import { createElement } from 'react';
 
-import { appLifecycle } from './src/adapters/appLifecycle';
+import { callbackClient } from './src/adapters/callbackClient';
+import { camera } from './src/adapters/camera';
+import { clipboard } from './src/adapters/clipboard';
+import { clock } from './src/adapters/clock';
+import { createDevice } from './src/adapters/device';
 import { createDeviceAuthenticator } from './src/adapters/deviceAuthenticator';
-import { expoCallbackClient } from './src/adapters/expoCallbackClient';
-import { expoCamera } from './src/adapters/expoCamera';
-import { expoClipboard } from './src/adapters/expoClipboard';
-import { createExpoDevice } from './src/adapters/expoDevice';
-import { expoFeedback } from './src/adapters/expoFeedback';
-import { createExpoLinks } from './src/adapters/expoLinks';
-import { expoNetwork } from './src/adapters/expoNetwork';
-import { expoRandomBytes } from './src/adapters/expoRandom';
+import { feedback } from './src/adapters/feedback';
 import { fonts } from './src/adapters/fonts';
+import { lifecycle } from './src/adapters/lifecycle';
+import { createLinks } from './src/adapters/links';
+import { network } from './src/adapters/network';
 import { createNfc } from './src/adapters/nfc';
 import { createOnnxInference } from './src/adapters/onnxInference';
 import { pdfPrinter } from './src/adapters/pdfPrinter';
 import { photoPicker } from './src/adapters/photoPicker';
+import { randomBytes } from './src/adapters/random';
 import { registerApp } from './src/adapters/registerApp';
 import { createScreenProtection } from './src/adapters/screenProtection';
 import { createSecureStorage } from './src/adapters/secureStorage';
 import { shareSheet } from './src/adapters/shareSheet';
-import { systemClock } from './src/adapters/systemClock';
 import { createTemporaryFiles } from './src/adapters/temporaryFiles';
 import { App } from './src/App';
 import { createChipReader } from './src/emrtd/reader/createChipReader';
@@ -32,26 +32,24 @@ import { createBundledTrustStore } from './src/services/trust/trustStore';
 import { createValidationLog } from './src/services/validations/createValidationLog';
 import { createAppStores } from './src/store/appStores';
 
-const clock = systemClock;
-const randomBytes = expoRandomBytes;
 const inference = createOnnxInference();
 const secureStorage = createSecureStorage();
 
 const services: Services = {
-  callbackClient: expoCallbackClient,
-  camera: expoCamera,
+  callbackClient,
+  camera,
   chipReader: createChipReader(createNfc(), randomBytes),
-  clipboard: expoClipboard,
+  clipboard,
   clock,
-  device: createExpoDevice(),
+  device: createDevice(),
   deviceAuthenticator: createDeviceAuthenticator(),
   faceMatcher: createFaceMatcher(Skia, inference, clock, randomBytes),
-  feedback: expoFeedback,
+  feedback,
   fonts,
-  lifecycle: appLifecycle,
-  links: createExpoLinks(),
+  lifecycle,
+  links: createLinks(),
   mrzScanner: createMrzScanner(Skia, inference),
-  network: expoNetwork,
+  network,
   pdfPrinter,
   photoPicker,
   randomBytes,

@@ -3,7 +3,7 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { Asset } from 'expo-asset';
 
 import { createCanvasKitSkia } from '../../scripts/support/createCanvasKitSkia';
-import { expoRandomBytes } from '../../src/adapters/expoRandom';
+import { randomBytes } from '../../src/adapters/random';
 import { createAppStores } from '../../src/store/appStores';
 import type { DevSession } from '../DevApp';
 import { createStandIns } from '../stand-ins/createStandIns';
@@ -34,7 +34,7 @@ export async function startBrowserSession(): Promise<DevSession> {
   const standIns = createStandIns({
     skia: createCanvasKitSkia(globalThis.CanvasKit),
     inference: createBrowserInference(),
-    randomBytes: expoRandomBytes,
+    randomBytes,
     loadFontBytes,
     pickFile,
     hasLatency: true,

@@ -3,7 +3,7 @@ import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 
-import { expoRandomBytes } from '../../src/adapters/expoRandom';
+import { randomBytes } from '../../src/adapters/random';
 import { fonts } from '../../src/adapters/fonts';
 import { createOnnxInference } from '../../src/adapters/onnxInference';
 import { photoPicker } from '../../src/adapters/photoPicker';
@@ -29,7 +29,7 @@ export function startPhoneSession(): DevSession {
   const standIns = createStandIns({
     skia: Skia,
     inference: createOnnxInference(),
-    randomBytes: expoRandomBytes,
+    randomBytes,
     loadFontBytes: fonts.loadWatermarkFont,
     pickFile: photoPicker.pickPhoto,
     hasLatency: true,

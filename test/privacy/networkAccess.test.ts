@@ -9,7 +9,7 @@ test('only the callback’s client and adapter use a network API', () => {
     .filter((filePath) => /(?<!\.test)\.tsx?$/.test(filePath))
     .filter((filePath) => NETWORK_API_PATTERN.test(readFileSync(filePath, 'utf8')));
   expect(filePaths.sort()).toEqual([
-    'src/adapters/expoCallbackClient.ts',
+    'src/adapters/callbackClient.ts',
     'src/services/answer/createCallbackClient.ts',
   ]);
 });

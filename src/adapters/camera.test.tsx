@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Camera, CameraView } from 'expo-camera';
 
-import { expoCamera } from './expoCamera';
+import { camera } from './camera';
 
 const mockFiles = new Map();
 const mockTakePicture = jest.fn();
@@ -32,9 +32,7 @@ jest.mock('expo-file-system', () => ({
 
 function startCamera() {
   const onReady = jest.fn();
-  render(
-    <expoCamera.Preview subject="mrz" isTorchOn={false} onReady={onReady} onError={jest.fn()} />,
-  );
+  render(<camera.Preview subject="mrz" isTorchOn={false} onReady={onReady} onError={jest.fn()} />);
   fireEvent(screen.UNSAFE_getByType(CameraView), 'cameraReady');
   return onReady.mock.calls[0][0];
 }
@@ -59,7 +57,7 @@ test.each([
 ])('the permission response %j is %s', async (response, expected) => {
   Camera.getCameraPermissionsAsync.mockResolvedValue(response);
 
-  expect(await expoCamera.getPermission()).toBe(expected);
+  expect(await camera.getPermission()).toBe(expected);
 });
 
 test('a still is returned in memory and its file is deleted', async () => {

@@ -6,7 +6,7 @@ import type { Links } from '../ports/links';
  * expo-linking keeps the latest link until it is cleared. Android can destroy the activity and keep
  * the process, so one process can be launched by several links, none of which is a `url` event.
  */
-export function createExpoLinks(): Links {
+export function createLinks(): Links {
   return {
     async takeInitialLink() {
       const link = getLinkingURL();

@@ -3,4 +3,4 @@ import { getRandomValues } from 'expo-crypto';
 import type { RandomBytes } from '../ports/random';
 
 // `getRandomBytes` is not used: it falls back to Math.random under a remote debugger.
-export const expoRandomBytes: RandomBytes = (length) => getRandomValues(new Uint8Array(length));
+export const randomBytes: RandomBytes = (length) => getRandomValues(new Uint8Array(length));

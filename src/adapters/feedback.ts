@@ -11,7 +11,7 @@ const hapticPlayers: Record<HapticPattern, () => Promise<void>> = {
 };
 
 /** Failures are ignored: the screen shows everything that a haptic or a spoken cue says. */
-export const expoFeedback: Feedback = {
+export const feedback: Feedback = {
   playHaptic(pattern) {
     hapticPlayers[pattern]().catch(() => {});
   },

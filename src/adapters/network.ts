@@ -7,7 +7,7 @@ function isOnline({ isInternetReachable }: NetworkState): boolean {
   return isInternetReachable !== false;
 }
 
-export const expoNetwork: Network = {
+export const network: Network = {
   // When the state cannot be read, the POST itself finds out.
   isOnline: () => getNetworkStateAsync().then(isOnline, () => true),
   subscribe(listener) {

@@ -1,12 +1,12 @@
 import { fetch } from 'expo/fetch';
 
-import { expoCallbackClient } from './expoCallbackClient';
+import { callbackClient } from './callbackClient';
 
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 
 test("Expo's fetch is told not to follow redirects or send cookies, which are its defaults", async () => {
   fetch.mockResolvedValue({ status: 307 });
-  const outcome = await expoCallbackClient.send(
+  const outcome = await callbackClient.send(
     'https://a.example/',
     '{}',
     new AbortController().signal,

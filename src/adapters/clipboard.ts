@@ -2,7 +2,7 @@ import { getStringAsync, setStringAsync } from 'expo-clipboard';
 
 import type { Clipboard } from '../ports/clipboard';
 
-export const expoClipboard: Clipboard = {
+export const clipboard: Clipboard = {
   readText: () => getStringAsync(),
   async writeText(text) {
     await setStringAsync(text);

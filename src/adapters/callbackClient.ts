@@ -4,4 +4,4 @@ import type { CallbackClient } from '../ports/callbackClient';
 import { createCallbackClient } from '../services/answer/createCallbackClient';
 
 /** React Native's own `fetch` always follows redirects; Expo's honours `redirect: 'manual'`. */
-export const expoCallbackClient: CallbackClient = createCallbackClient(fetch);
+export const callbackClient: CallbackClient = createCallbackClient(fetch);

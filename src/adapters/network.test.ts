@@ -1,6 +1,6 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 
-import { expoNetwork } from './expoNetwork';
+import { network } from './network';
 
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(),
@@ -14,20 +14,20 @@ test.each([
 ])('%s gives the same state when asked and in an event', async (_name, state, expected) => {
   getNetworkStateAsync.mockResolvedValue(state);
   const listener = jest.fn();
-  expoNetwork.subscribe(listener);
+  network.subscribe(listener);
   addNetworkStateListener.mock.lastCall[0](state);
-  expect(await expoNetwork.isOnline()).toBe(expected);
+  expect(await network.isOnline()).toBe(expected);
   expect(listener).toHaveBeenCalledWith(expected);
 });
 
 test('a state that cannot be read counts as online', async () => {
   getNetworkStateAsync.mockRejectedValue(new Error('ReactContextLost'));
-  expect(await expoNetwork.isOnline()).toBe(true);
+  expect(await network.isOnline()).toBe(true);
 });
 
 test('unsubscribing removes the native listener', () => {
   const remove = jest.fn();
   addNetworkStateListener.mockReturnValue({ remove });
-  expoNetwork.subscribe(jest.fn())();
+  network.subscribe(jest.fn())();
   expect(remove).toHaveBeenCalled();
 });

@@ -13,7 +13,7 @@ const appConfigSchema = z.object({
   extra: z.object({ buildDate: z.iso.datetime() }),
 });
 
-export function createExpoDevice(): Device {
+export function createDevice(): Device {
   const { version, extra } = appConfigSchema.parse(Constants.expoConfig);
   const info: DeviceInfo = {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',

@@ -6,7 +6,7 @@ function toLifecycleState(status: AppStateStatus): LifecycleState {
   return status === 'background' || status === 'inactive' ? status : 'active';
 }
 
-export const appLifecycle: Lifecycle = {
+export const lifecycle: Lifecycle = {
   getState: () => toLifecycleState(AppState.currentState),
   subscribe(listener) {
     const subscription = AppState.addEventListener('change', (status) =>

@@ -1,6 +1,6 @@
 import { addEventListener } from 'expo-linking';
 
-import { createExpoLinks } from './expoLinks';
+import { createLinks } from './links';
 
 let mockLatestUrl = null;
 
@@ -12,7 +12,7 @@ jest.mock('expo-linking', () => ({
 
 test('the launch link is given once', async () => {
   mockLatestUrl = 'sigilo://verify?a';
-  const links = createExpoLinks();
+  const links = createLinks();
   expect([await links.takeInitialLink(), await links.takeInitialLink()]).toEqual([
     'sigilo://verify?a',
     null,
@@ -20,14 +20,14 @@ test('the launch link is given once', async () => {
 });
 
 test('a link that starts a second Android activity in the same process is given too', async () => {
-  const links = createExpoLinks();
+  const links = createLinks();
   await links.takeInitialLink();
   mockLatestUrl = 'sigilo://verify?b';
   expect(await links.takeInitialLink()).toBe('sigilo://verify?b');
 });
 
 test('a link that was passed on as an event is not given again', async () => {
-  const links = createExpoLinks();
+  const links = createLinks();
   links.subscribe(() => {});
   mockLatestUrl = 'sigilo://verify?c';
   addEventListener.mock.lastCall[1]({ url: mockLatestUrl });
@@ -38,7 +38,7 @@ test('url events are passed on until unsubscribing', () => {
   const remove = jest.fn();
   const listener = jest.fn();
   addEventListener.mockReturnValue({ remove });
-  const unsubscribe = createExpoLinks().subscribe(listener);
+  const unsubscribe = createLinks().subscribe(listener);
   addEventListener.mock.lastCall[1]({ url: 'sigilo://verify?b' });
   unsubscribe();
   expect(listener).toHaveBeenCalledWith('sigilo://verify?b');

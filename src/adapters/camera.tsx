@@ -66,7 +66,7 @@ function Preview({ subject, isTorchOn, onReady, onError }: CameraPreviewProps): 
   );
 }
 
-export const expoCamera: Camera = {
+export const camera: Camera = {
   getPermission: async () => toCameraPermission(await CameraModule.getCameraPermissionsAsync()),
   requestPermission: async () =>
     toCameraPermission(await CameraModule.requestCameraPermissionsAsync()),

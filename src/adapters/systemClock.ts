@@ -1,3 +1,0 @@
-import type { Clock } from '../ports/clock';
-
-export const systemClock: Clock = { getNow: () => new Date() };
