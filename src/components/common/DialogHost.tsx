@@ -24,7 +24,10 @@ type SetDialog = (id: string, dialog: HostedDialog | undefined) => void;
 
 const DialogContext = createContext<SetDialog>(() => {});
 
-/** Shows `dialog` in the `DialogHost` while it is defined and the caller is mounted. */
+/**
+ * Shows `dialog` in the `DialogHost` while it is defined and the caller is mounted. Its content
+ * arrives one render late, so a text input in it has to be uncontrolled.
+ */
 export function useHostedDialog(dialog: HostedDialog | undefined): void {
   const setDialog = use(DialogContext);
   const id = useId();

@@ -75,10 +75,11 @@ export function ScreenHeader({ title, button, steps }: ScreenHeaderProps): React
           role="heading"
           variant="header"
           color="onBackdrop"
-          className="mr-12 flex-1 text-center"
+          className="flex-1 text-center"
         >
           {title}
         </ThemedText>
+        <View className="w-12" />
       </View>
       {steps && <StepSegments {...steps} />}
     </View>
