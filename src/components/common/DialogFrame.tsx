@@ -29,7 +29,7 @@ export function DialogFrame({
   children,
 }: DialogFrameProps): null {
   const content = (
-    <View className="w-full max-w-[360px] gap-1.5 self-center rounded-dialog bg-card p-5 pb-3">
+    <View className="w-full max-w-[360px] gap-1.5 self-center rounded-dialog bg-card p-5 pb-4">
       <View className="items-center gap-2 pb-3">
         <IconTile icon={icon} tone={tone} size={56} isRound />
         <ThemedText role="heading" variant="header" className="mt-1 max-w-full text-center">

@@ -1,3 +1,4 @@
+import { coverLimits } from '../../../src/config/limits';
 import {
   acceptCrop,
   drawBox,
@@ -104,6 +105,60 @@ export const tours: Record<string, Tour> = {
     await app.pressButton(app.t('cover.capture.chooseFromLibrary'));
     await app.getText(app.t('cover.crop.hints.wholePhoto')).waitFor();
     await capture('crop-no-edges');
+  },
+
+  async 'files that cannot be picked'(app, capture) {
+    async function captureProblem(problem: string) {
+      await app.pressButton(app.t('cover.capture.library'));
+      await app.getText(app.t(`cover.photoProblems.${problem}.title`)).waitFor();
+      await capture(`photo-${problem}`);
+      await app.pressButton(app.t('common.close'));
+    }
+    await openCapture(app);
+    await app.page.evaluate((byteCount) => {
+      window.sigilo.standIns.cover.scenario.setState({ pickedPhoto: new Uint8Array(byteCount) });
+    }, coverLimits.maxPhotoByteCount + 1);
+    await captureProblem('tooManyBytes');
+    await app.page.evaluate(() => {
+      window.sigilo.standIns.services.photoPicker.pickPhoto = () => Promise.reject(new Error());
+    });
+    await captureProblem('unavailable');
+  },
+
+  async 'a copy with nothing hidden'(app, capture) {
+    await app.setScenario('cover', { detector: 'fixed' });
+    await openEditor(app);
+    await getFieldSwitch(app, 'can').click();
+    await getFieldSwitch(app, 'signature').click();
+    await openPreview(app);
+    await app.getText(app.t('cover.warnings.nothingHidden.title')).waitFor();
+    await capture('preview-nothing-hidden');
+  },
+
+  async 'a slow preview'(app, capture) {
+    await app.setScenario('cover', { detector: 'fixed' });
+    await app.page.evaluate(() => {
+      window.sigilo.standIns.services.fonts.loadWatermarkFont = () => new Promise(() => {});
+    });
+    await openEditor(app);
+    await app.pressButton(app.t('cover.editor.preview'));
+    await nameRecipient(app);
+    await capture('preview-loading');
+  },
+
+  async 'the limit of boxes'(app, capture) {
+    await app.page.evaluate((length) => {
+      const suggestions = Array.from({ length }, (_, index) => ({
+        box: { x: (index % 20) * 80, y: Math.floor(index / 20) * 100, width: 60, height: 40 },
+        label: 'name',
+        repeatedLabels: [],
+      }));
+      const { textDetector } = window.sigilo.standIns.services;
+      textDetector.analyzeDocument = async () => ({ documentKind: 'other', suggestions });
+    }, coverLimits.maxRegionCountPerSide);
+    await openEditor(app);
+    await getFieldSwitch(app, 'name').waitFor();
+    await capture('editor-limit');
   },
 
   async 'detection problems'(app, capture) {
