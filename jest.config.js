@@ -22,6 +22,8 @@ const babelPlugins = ['@babel/plugin-transform-dynamic-import'];
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker keeps some memory from every file that renders the app.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedOptions,
