@@ -3,12 +3,12 @@ import type { DocumentAnalysis } from '../../ports/textDetector';
 import type { DocumentKind } from '../document/inspectedDocument';
 import { isZoneText } from '../mrz-scan/findZone';
 import type { ZoneScan } from '../mrz-scan/scanImage';
-import { encloseBoxes, padBox, type OrientedBox } from '../text/orientedBox';
+import { padBox } from '../text/orientedBox';
 import type { TextLine } from '../text/textLine';
 import { findDniFields, isDniValue, toDniValueField } from './dniFields';
 import { getCoverage, type Field } from './field';
 import { findPassportFields } from './passportFields';
-import { createZoneField, getZoneBox } from './zoneField';
+import { createZoneField, extendZoneBox, getZoneBox } from './zoneField';
 
 export interface LabeledPage extends Omit<DocumentAnalysis, 'suggestions'> {
   fields: Field[];
@@ -17,7 +17,6 @@ export interface LabeledPage extends Omit<DocumentAnalysis, 'suggestions'> {
 }
 
 const MIN_COVERED_FRACTION = 0.8;
-const MIN_ROW_COVERAGE = 0.6;
 /** In pixels of the working image; thinner boxes are strokes of the security print. */
 const MIN_LINE_HEIGHT = 5;
 /** A line is zone text only when it is this long, since the model reads ornaments as fillers. */
@@ -55,20 +54,12 @@ export function labelPage(allLines: readonly TextLine[], scan?: ZoneScan): Label
 
 /** The zone, and zone text outside it, such as that of a second document in the image. */
 function findZoneFields(lines: readonly TextLine[], scan?: ZoneScan): Field[] {
-  const fields = scan ? [createZoneField(extendZoneBox(getZoneBox(scan.zone), lines))] : [];
+  const lineBoxes = lines.map((line) => line.box);
+  const fields = scan ? [createZoneField(extendZoneBox(getZoneBox(scan.zone), lineBoxes))] : [];
   const strayFields = excludeCovered(lines, fields)
     .filter(({ text }) => text.length >= MIN_ZONE_LINE_LENGTH && isZoneText(text))
     .map(({ box }) => createZoneField(padBox(box, box.height, 0)));
   return [...fields, ...strayFields];
-}
-
-/** The recogniser can drop a run of fillers, and so measure a row shorter than it was detected. */
-function extendZoneBox(zoneBox: OrientedBox, lines: readonly TextLine[]): OrientedBox {
-  const rowBoxes = lines
-    .map((line) => line.box)
-    .filter((box) => box.width > zoneBox.width / 2 && getCoverage(box, zoneBox) > MIN_ROW_COVERAGE)
-    .map((box) => padBox(box, box.height / 2, 0));
-  return encloseBoxes([zoneBox, ...rowBoxes], zoneBox.angle);
 }
 
 function excludeCovered(lines: readonly TextLine[], fields: readonly Field[]): TextLine[] {

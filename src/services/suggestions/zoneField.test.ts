@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { icaoZones, PITCH, simulateZone } from '../../../test/support/simulatedZone';
 import { scanImage } from '../mrz-scan/scanImage';
 import { toLocalPoint } from '../text/orientedBox';
-import { getZoneBox } from './zoneField';
+import { extendZoneBox, getZoneBox } from './zoneField';
 
 async function findZoneBox(...parameters: Parameters<typeof simulateZone>) {
   const { reader, glyphCenters } = simulateZone(...parameters);
@@ -54,4 +54,24 @@ test('the box of a zone that was read whole is little larger than the zone', asy
   const { box } = await findZoneBox(icaoZones.TD3);
   expect(box.width / PITCH).toBeLessThan(47);
   expect(box.height / PITCH).toBeLessThan(5);
+});
+
+describe('extendZoneBox', () => {
+  const zoneBox = { center: { x: 1000, y: 500 }, width: 600, height: 120, angle: 0 };
+
+  function getLeftEdge({ center, width }) {
+    return center.x - width / 2;
+  }
+
+  test('it takes in the start of a row that was not recognised as zone text', () => {
+    const rowStart = { center: { x: 450, y: 530 }, width: 700, height: 40, angle: 0 };
+
+    expect(getLeftEdge(extendZoneBox(zoneBox, [rowStart]))).toBeLessThan(getLeftEdge(rowStart));
+  });
+
+  test('it leaves out a line printed above the zone', () => {
+    const printedLine = { center: { x: 450, y: 400 }, width: 700, height: 40, angle: 0 };
+
+    expect(extendZoneBox(zoneBox, [printedLine])).toEqual(zoneBox);
+  });
 });

@@ -1,7 +1,16 @@
 import type { FieldLabel } from '../../ports/textDetector';
 import { getPitch, type Zone } from '../mrz-scan/findZone';
 import { getMedian } from '../statistics';
-import { getLocalBounds, toOrientedBox, type OrientedBox } from '../text/orientedBox';
+import { mergeCollinearBoxes } from '../text/mergeCollinearBoxes';
+import {
+  encloseBoxes,
+  getLocalBounds,
+  getSkewAngle,
+  padBox,
+  toLocalPoint,
+  toOrientedBox,
+  type OrientedBox,
+} from '../text/orientedBox';
 import type { Field } from './field';
 
 const ZONE_LABELS: readonly FieldLabel[] = [
@@ -18,6 +27,8 @@ const ZONE_LABELS: readonly FieldLabel[] = [
 const ROW_SPACING = { TD1: 2, TD2: 2.7, TD3: 2.7 };
 const PADDING_X = 1;
 const PADDING_Y = 0.3;
+/** In radians. */
+const MAX_ROW_SKEW_ANGLE = 0.1;
 
 export function createZoneField(box: OrientedBox): Field {
   return { box, label: 'mrz', repeatedLabels: ZONE_LABELS };
@@ -41,4 +52,25 @@ export function getZoneBox({ template, rows, lines }: Zone): OrientedBox {
     width: bounds.width + 2 * paddingX,
     height: bounds.height + paddingTop + paddingBottom,
   });
+}
+
+/**
+ * Grows `zoneBox` to hold every detected line that runs into it from the side. Blurred fillers can
+ * be dropped or read as letters, and then only part of each row is taken for the zone.
+ */
+export function extendZoneBox(
+  zoneBox: OrientedBox,
+  lineBoxes: readonly OrientedBox[],
+): OrientedBox {
+  const rowBoxes = mergeCollinearBoxes(lineBoxes)
+    .map((box) => padBox(box, box.height / 2, 0))
+    .filter((box) => {
+      const { x, y } = toLocalPoint(zoneBox, box.center);
+      return (
+        getSkewAngle(box, zoneBox) < MAX_ROW_SKEW_ANGLE &&
+        Math.abs(y) < zoneBox.height / 2 &&
+        Math.abs(x) < (zoneBox.width + box.width) / 2
+      );
+    });
+  return encloseBoxes([zoneBox, ...rowBoxes], zoneBox.angle);
 }
